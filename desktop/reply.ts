@@ -1,0 +1,5 @@
+import type { ServerResponse } from 'node:http'
+
+export function replyWithText(response: ServerResponse, status: number, text: string) {
+  response.writeHead(status, { 'Content-Type': 'text/plain; charset=utf-8' }).end(`${text}\n`)
+}

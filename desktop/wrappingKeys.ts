@@ -1,0 +1,25 @@
+import { setTimeout } from 'node:timers/promises'
+import type { WrappingKeys } from '../src/lib/desktop/wrappingKeys'
+import { newWrappingKey } from './keychain'
+
+/** Long enough to type the keychain's password. A later answer is used from the next request on. */
+const KEYCHAIN_WAIT_MS = 30_000
+
+const base64 = (key: Uint8Array) => Buffer.from(key).toString('base64')
+
+/** Asks the keychain when a page first needs it, one question at a time, and again after a failure. */
+export function createWrappingKeys(readLastingKey: () => Promise<Uint8Array>): () => Promise<WrappingKeys> {
+  const temporary = base64(newWrappingKey())
+  let asking: Promise<string | null> | undefined
+
+  return async () => {
+    asking ??= readLastingKey().then(base64, () => {
+      asking = undefined
+      return null
+    })
+    return {
+      lasting: await Promise.race([asking, setTimeout(KEYCHAIN_WAIT_MS, null, { ref: false })]),
+      temporary,
+    }
+  }
+}
