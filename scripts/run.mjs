@@ -1,0 +1,20 @@
+// @ts-check
+// The one script that must run on an old Node with nothing installed. It sets up, then hands over to tasks.ts.
+import { delimiter, dirname } from 'node:path'
+import { exitWith, run } from './setup/commands.mjs'
+import { ensureDependencies } from './setup/dependencies.mjs'
+import { ensureNode } from './setup/node.mjs'
+
+async function main() {
+  const node = await ensureNode()
+  Object.assign(process.env, {
+    PATH: dirname(node) + delimiter + process.env.PATH,
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+  })
+  await ensureDependencies()
+  await run(node, ['--import', 'tsx', 'scripts/tasks.ts', ...process.argv.slice(2)])
+}
+
+main().catch(exitWith)

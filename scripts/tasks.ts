@@ -1,0 +1,48 @@
+import { parseOptions } from '../desktop/options'
+import { ensureChromium } from './browser'
+import { buildAll, buildLauncher, buildViewer, LAUNCHER } from './build'
+import { exitWith, run } from './setup/commands.mjs'
+import { script, tool } from './tools'
+
+const node = (args: string[]) => run(process.execPath, args)
+
+const TASKS: Record<string, (args: string[]) => Promise<void>> = {
+  build: buildAll,
+
+  async start(args) {
+    const { showsHelp, showsVersion } = parseOptions(args)
+    await (showsHelp || showsVersion ? buildLauncher() : buildAll())
+    await node([LAUNCHER, ...args])
+  },
+
+  async test() {
+    await ensureChromium()
+    await buildAll()
+    await node(tool('vitest', 'run'))
+    await node(tool('jest'))
+    await node(tool('@playwright/test', 'test'))
+  },
+
+  async bench(args) {
+    await ensureChromium()
+    await buildAll()
+    await node(script('bench/main.ts', ...args))
+  },
+
+  'stand-in': (args) => node(script('e2e/standIns/provider/main.ts', ...args)),
+
+  tap: (args) => node(script('scripts/tap.ts', ...args)),
+
+  async expo(args) {
+    await buildViewer()
+    await node(tool('expo', ...args))
+  },
+}
+
+async function main([name = '', ...args]: string[]) {
+  const task = TASKS[name]
+  if (!task) throw new Error(`Usage: node scripts/run.mjs ${Object.keys(TASKS).join('|')} [arguments]`)
+  await task(args)
+}
+
+main(process.argv.slice(2)).catch(exitWith)
