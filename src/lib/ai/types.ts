@@ -1,0 +1,27 @@
+import { z } from 'zod'
+
+/** OpenAI, Anthropic, Google Gemini and Azure OpenAI. */
+export const providerIdSchema = z.enum(['vendorA', 'vendorB', 'vendorC', 'vendorA_cloud'])
+export type ProviderId = z.infer<typeof providerIdSchema>
+
+export interface Prompt {
+  system: string
+  user: string
+  maxOutputTokens: number
+}
+
+export interface CompleteOptions {
+  signal: AbortSignal
+  /** Called with the whole text so far, each time more arrives. */
+  onText?: (textSoFar: string) => void
+  /** A JSON Schema for the provider's structured output. */
+  schema?: Record<string, unknown>
+}
+
+/** One provider's model, ready to call. It fetches its key for each request and never exposes it. */
+export interface AiModel {
+  provider: ProviderId
+  name: string
+  /** Resolves with complete, non-empty text. Rejects with a ProviderError, or with the signal's reason. */
+  complete(prompt: Prompt, options: CompleteOptions): Promise<string>
+}

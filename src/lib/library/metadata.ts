@@ -1,0 +1,42 @@
+import { collapseSpaces } from '../wording'
+
+const clean = (text: string) => collapseSpaces(text.replace(/[\p{Cc}\uFEFF]/gu, ' ')).normalize('NFC')
+
+/** What authoring tools and production systems leave in the title field. */
+const LEFTOVER_TITLES = [
+  /^(untitled|unknown|no title|title|none|null|document|presentation|slide|paper|manuscript|article|layout|draft|main)([ _-]?(document|title))?[ _-]?\d*$/i,
+  /^(sans titre|sin t[ií]tulo|sem t[ií]tulo|senza titolo|unbenannt|ohne titel|無題|无标题)[ _-]?\d*$/i,
+  /^Microsoft (Office )?(Word|PowerPoint|Excel) - |^PowerPoint Presentation$/i,
+  /\.(docx?|dvi|tex|pdf|e?ps|rtf|odt|pptx?|xlsx?|indd|qx[dp]|fm|p65|pmd|3d|vp|cdr|txt|tiff?|jpe?g|png|xml|html?)$/i,
+  // A typesetter's job name with its page range: "job_123 1..12".
+  /\d\s?\.\.\s?\d+$/,
+  /^(doi:|PII:|https?:\/\/|[a-z]:\\|10\.\d{4,}\/)/i,
+  // One token with an underscore or a serial number is a file's name.
+  /^(?=[!-~]+$).*(_|\d{3})/,
+  /^\P{L}*$/u,
+]
+
+export function titleFor(metadataTitle: string | null, fileName: string) {
+  const title = clean(metadataTitle ?? '')
+  if (!LEFTOVER_TITLES.some((leftover) => leftover.test(title))) return title
+  return clean(fileName).replace(/\.pdf$/i, '') || 'Untitled'
+}
+
+const PLACEHOLDER_NAME =
+  /^((microsoft |windows |office |valued |preferred )+)?(user|admin|administrator|owner|author|customer|unknown|anonymous)$/i
+
+/** A person's name has several words, or is written in a script that needs no spaces. */
+const isAccountName = (name: string) =>
+  PLACEHOLDER_NAME.test(name) || /[\d@\\_]/.test(name) || /^[!-~]+$/.test(name) || !/\p{L}/u.test(name)
+
+/** Commas part people only where each piece has several words: "Curie, Marie" is one person. */
+function splitNames(field: string) {
+  return field.split(/;|,? and |,? & /).flatMap((piece) => {
+    const names = piece.split(',').map(clean).filter(Boolean)
+    const isList = names.length > 2 || names.every((name) => /\s/.test(name))
+    return isList ? names : [names.join(', ')]
+  })
+}
+
+export const authorsFrom = (metadataAuthors: string[]) =>
+  metadataAuthors.flatMap((field) => splitNames(clean(field))).filter((name) => !isAccountName(name))

@@ -1,0 +1,22 @@
+/** The app's own files. Paths are `folder/name`, relative to the app's folder, which iOS moves on updates. */
+export interface FileStore {
+  /** The largest PDF that this platform can hold open. */
+  largestFileBytes: number
+  readRange(path: string, begin: number, end: number): Promise<Uint8Array>
+  sha256(path: string): Promise<string>
+  write(path: string, bytes: Uint8Array): Promise<void>
+  /** Does nothing when there is no such file. */
+  remove(path: string): Promise<void>
+  list(folder: string): Promise<string[]>
+  /** An address that an image or the native PDF view can load, valid until it is released. */
+  address(path: string): Promise<{ uri: string; release(): void }>
+}
+
+/** A file on its way into the library: picked, dropped, shared or downloaded. */
+export interface IncomingFile {
+  name: string
+  size: number
+  copyTo(path: string): Promise<void>
+  /** Removes the temporary copy that the system or a download made. Never touches the reader's original. */
+  discard(): Promise<void>
+}

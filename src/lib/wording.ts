@@ -1,0 +1,33 @@
+/** "1 page", "1,200 pages". */
+export const counted = (count: number, noun: string) =>
+  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`
+
+export const collapseSpaces = (text: string) => text.replace(/\s+/g, ' ').trim()
+
+/** For matching typed text regardless of case and accents. */
+export const foldForSearch = (text: string) =>
+  text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(/[ßæœøłđı’]/g, (letter) => PLAIN_SPELLINGS[letter] ?? letter)
+
+// Letters that Unicode does not decompose into a base and an accent.
+const PLAIN_SPELLINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  '’': "'",
+}
+
+const AUTHORS_SHOWN = 3
+
+/** The first three, then "+n". */
+export function shortAuthors(authors: string[]) {
+  const shown = authors.slice(0, AUTHORS_SHOWN).join(', ')
+  return authors.length > AUTHORS_SHOWN ? `${shown} +${authors.length - AUTHORS_SHOWN}` : shown
+}

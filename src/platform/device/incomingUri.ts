@@ -1,0 +1,26 @@
+import { File, Paths } from 'expo-file-system'
+import type { IncomingFile } from '@/lib/storage/fileStore'
+import { newFileAt } from './appFiles'
+
+/** The folders where the picker, a download, "Open with" and the share extension leave the app its own copy. */
+const temporaryFolders = () => [
+  Paths.cache.uri,
+  Paths.join(Paths.document, 'Inbox/'),
+  ...Object.values(Paths.appleSharedContainers).map((container) => container.uri),
+]
+
+// iOS spells the same folder both /var/… and /private/var/….
+const canonical = (uri: string) => uri.replace('file:///private/', 'file:///')
+
+export function incomingUri(uri: string, name?: string): IncomingFile {
+  const file = new File(uri)
+  const isTemporary = temporaryFolders().some((folder) => canonical(file.uri).startsWith(canonical(folder)))
+  return {
+    name: name ?? file.name,
+    size: file.size,
+    copyTo: (path) => file.copy(newFileAt(path)),
+    async discard() {
+      if (isTemporary && file.exists) file.delete()
+    },
+  }
+}

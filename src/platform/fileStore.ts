@@ -1,0 +1,29 @@
+import { Directory, FileMode, Paths } from 'expo-file-system'
+import type { FileStore } from '@/lib/storage/fileStore'
+import { fileAt, newFileAt } from './device/appFiles'
+
+export const fileStore: FileStore = {
+  // pdf.js reserves a buffer of the file's size inside the WebView.
+  largestFileBytes: 250e6,
+  async readRange(path, begin, end) {
+    // File.slice would read the whole file.
+    const handle = fileAt(path).open(FileMode.ReadOnly)
+    try {
+      handle.offset = begin
+      return await handle.readBytes(end - begin)
+    } finally {
+      handle.close()
+    }
+  },
+  sha256: (path) => fileAt(path).digest('SHA-256'),
+  write: (path, bytes) => newFileAt(path).write(bytes),
+  async remove(path) {
+    const file = fileAt(path)
+    if (file.exists) file.delete()
+  },
+  async list(folder) {
+    const directory = new Directory(Paths.document, folder)
+    return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : []
+  },
+  address: async (path) => ({ uri: fileAt(path).uri, release() {} }),
+}

@@ -1,0 +1,3 @@
+import { createProcessLocks } from '@/lib/storage/processLocks'
+
+export const locks = createProcessLocks()
