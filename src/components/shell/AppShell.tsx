@@ -1,0 +1,34 @@
+import { Stack, usePathname } from 'expo-router'
+import { StatusBar } from 'expo-status-bar'
+import { StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useStartup } from '@/hooks/useStartup'
+import { fontAssets } from '@/theme/typography'
+import { useColors } from '@/theme/useColors'
+import { ReaderLayer } from '../reader/ReaderLayer'
+import { iconFont } from '../ui/Icon'
+import { ToastHost } from '../ui/ToastHost'
+import { FailureScreen } from './FailureScreen'
+
+const FONTS = { ...fontAssets, ...iconFont }
+
+export function AppShell() {
+  const { background } = useColors()
+  const { settled, failure, retry } = useStartup(FONTS)
+  const isReading = usePathname().startsWith('/reader/')
+  if (!settled) return null
+  if (failure) return <FailureScreen title="Couldn't open the library" message={failure} onRetry={retry} />
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: background }]}>
+      <StatusBar style="auto" />
+      <View style={styles.fill} aria-hidden={isReading}>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }} />
+      </View>
+      <ReaderLayer />
+      <ToastHost />
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -1,0 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons'
+import type { Colors } from '@/theme/colors'
+import { useColors } from '@/theme/useColors'
+
+export type IconName = keyof typeof Ionicons.glyphMap
+export const iconFont = Ionicons.font
+
+interface Props {
+  name: IconName
+  size?: number
+  color?: keyof Colors
+}
+
+/** Decoration: the control or text beside it carries the name. */
+export function Icon({ name, size = 22, color = 'text' }: Props) {
+  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />
+}

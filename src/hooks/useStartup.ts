@@ -1,0 +1,28 @@
+import { useFonts, type FontSource } from 'expo-font'
+import { hide, preventAutoHideAsync } from 'expo-splash-screen'
+import { useCallback, useEffect, useState } from 'react'
+import { describeError } from '@/lib/errors'
+import { start } from '@/services/startup'
+
+void preventAutoHideAsync()
+
+export function useStartup(fonts: Record<string, FontSource>) {
+  const [fontsLoaded, fontError] = useFonts(fonts)
+  const [outcome, setOutcome] = useState<{ failure: string | null } | null>(null)
+
+  const load = useCallback(() => {
+    start().then(
+      () => setOutcome({ failure: null }),
+      (error: unknown) => setOutcome({ failure: describeError(error) }),
+    )
+  }, [])
+  useEffect(load, [load])
+
+  // The system's own fonts are better than no library.
+  const settled = outcome !== null && (fontsLoaded || fontError !== null)
+  useEffect(() => {
+    if (settled) hide()
+  }, [settled])
+
+  return { settled, failure: outcome?.failure ?? null, retry: load }
+}

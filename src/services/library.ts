@@ -1,0 +1,29 @@
+import type { LibraryDocument } from '@/lib/library/document'
+import { createImporter, type DuplicateChoice } from '@/lib/library/importer'
+import { createLibrary } from '@/lib/library/library'
+import { sourceOfDocument, type PasswordQuestion } from '@/lib/library/unlock'
+import { createQuestions } from '@/lib/questions'
+import { fileStore } from '@/platform/fileStore'
+import { locks } from '@/platform/locks'
+import { secretStore } from '@/platform/secretStore'
+import { newId } from './ids'
+import { records } from './storage'
+import { pdfEngine } from './viewer'
+
+export const library = createLibrary({ records, files: fileStore, secrets: secretStore, locks })
+library.onRemoved((document) => pdfEngine.forget(document.fileUri))
+
+export const passwordQuestions = createQuestions<PasswordQuestion, string>()
+export const duplicateQuestions = createQuestions<LibraryDocument, DuplicateChoice>()
+
+const unlockParts = { engine: pdfEngine, secrets: secretStore, askPassword: passwordQuestions.ask }
+
+export const importer = createImporter({
+  ...unlockParts,
+  library,
+  files: fileStore,
+  newId,
+  askAboutDuplicate: duplicateQuestions.ask,
+})
+
+export const sourceOf = (document: LibraryDocument) => sourceOfDocument(unlockParts, document)

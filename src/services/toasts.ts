@@ -1,0 +1,17 @@
+import { createStore } from 'zustand/vanilla'
+import { describeError } from '@/lib/errors'
+
+export interface Toast {
+  tone: 'success' | 'error'
+  message: string
+}
+
+export const toasts = createStore(() => ({ shown: null as Toast | null }))
+
+export const showSuccess = (message: string) => toasts.setState({ shown: { tone: 'success', message } })
+
+/** For a failure with no better place on screen: `save().catch(showError)`. */
+export const showError = (error: unknown) =>
+  toasts.setState({ shown: { tone: 'error', message: describeError(error) } })
+
+export const dismissToast = () => toasts.setState({ shown: null })
