@@ -19,7 +19,7 @@ const isOnArxiv = (url: URL) =>
 export function arxivTarget({ pathname, search }: URL, standIn?: string): URL | null {
   const path = pathname.slice(ARXIV_PREFIX.length - 1)
   const isQuery = path === '/api/query'
-  if (!isQuery && !/^\/pdf\/([\w.-]+(\/|%2F))?\w[\w.-]*$/.test(path)) return null
+  if (!isQuery && !/^\/pdf\/(\w[\w.-]*(\/|%2F))?\w[\w.-]*$/.test(path)) return null
   const base = standIn?.replace(/\/+$/, '') ?? (isQuery ? API_ORIGIN : PDF_ORIGIN)
   return new URL(base + path + search)
 }

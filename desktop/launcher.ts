@@ -87,6 +87,8 @@ export async function startLauncher(options: LauncherOptions): Promise<Launcher>
     }
 
     if (method !== 'GET' && method !== 'HEAD') return replyWithText(response, 405, 'The app is read-only.')
+    // With its dot segments resolved, the path says truly which kind of file it names.
+    request.url = url.pathname
     return serveApp(request, response)
   }
 

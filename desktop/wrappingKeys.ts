@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises'
 import type { WrappingKeys } from '../src/lib/desktop/wrappingKeys'
 import { newWrappingKey } from './keychain'
 
@@ -6,6 +5,8 @@ import { newWrappingKey } from './keychain'
 const KEYCHAIN_WAIT_MS = 30_000
 
 const base64 = (key: Uint8Array) => Buffer.from(key).toString('base64')
+
+const giveUp = () => new Promise<null>((resolve) => setTimeout(() => resolve(null), KEYCHAIN_WAIT_MS).unref())
 
 /** Asks the keychain when a page first needs it, one question at a time, and again after a failure. */
 export function createWrappingKeys(readLastingKey: () => Promise<Uint8Array>): () => Promise<WrappingKeys> {
@@ -18,7 +19,7 @@ export function createWrappingKeys(readLastingKey: () => Promise<Uint8Array>): (
       return null
     })
     return {
-      lasting: await Promise.race([asking, setTimeout(KEYCHAIN_WAIT_MS, null, { ref: false })]),
+      lasting: await Promise.race([asking, giveUp()]),
       temporary,
     }
   }
