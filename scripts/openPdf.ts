@@ -1,0 +1,25 @@
+import { createRequire } from 'node:module'
+import { dirname, join } from 'node:path'
+import type { PDFDocumentProxy } from 'pdfjs-dist'
+
+const PDFJS = dirname(createRequire(join(process.cwd(), 'package.json')).resolve('pdfjs-dist/package.json'))
+
+/** Opens a PDF under Node, with the character maps and fonts that the viewer has, and closes it after `use`. */
+export async function withPdf<Result>(
+  source: { data: Uint8Array; password?: string },
+  use: (pdf: PDFDocumentProxy) => Promise<Result>,
+): Promise<Result> {
+  const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs')
+  const task = getDocument({
+    data: new Uint8Array(source.data),
+    password: source.password,
+    cMapUrl: `${PDFJS}/cmaps/`,
+    standardFontDataUrl: `${PDFJS}/standard_fonts/`,
+    verbosity: VerbosityLevel.ERRORS,
+  })
+  try {
+    return await use(await task.promise)
+  } finally {
+    await task.destroy()
+  }
+}

@@ -1,0 +1,89 @@
+import type { DocumentText, Paragraph, TapResult } from '../pdf/documentText'
+import type { PagePoint, PageRect } from '../pdf/geometry'
+import type { Part } from './continuation'
+import { displayedBox } from './frame'
+import { blockAt } from './hitTest'
+import { boxAround, heightOf, horizontalOverlap, widthOf } from './model'
+import { createPageStore, type PageSource } from './pageStore'
+import { partAt, partsOfParagraph } from './paragraphParts'
+import { joinLines, linesOf } from './paragraphText'
+import { splitWhere } from './statistics'
+
+/** Half a fingertip on a page shown at about its printed size. */
+const DEFAULT_REACH = 12
+
+export interface ReadOptions {
+  signal?: AbortSignal
+  onProgress?(pagesDone: number, pageCount: number): void
+}
+
+export interface ParagraphFinder {
+  /** `reach` is how far outside a block a tap still selects it, in PDF points. Rejects if the page cannot be read. */
+  paragraphAt(point: PagePoint, reach?: number): Promise<TapResult>
+  /** Does ahead of time what a tap on this page needs. Never rejects. */
+  prepare(page: number): Promise<void>
+  /** Every paragraph in reading order, as taps give them. A page that cannot be read counts as one without text. */
+  readDocument(options?: ReadOptions): Promise<DocumentText>
+}
+
+export function createFinder(source: PageSource): ParagraphFinder {
+  const store = createPageStore(source)
+
+  async function paragraphOf(parts: Part[]): Promise<Paragraph> {
+    const vocabulary = await store.vocabularyAround(parts[0]!.layout.page)
+    const lines = parts.flatMap((part) => linesOf(part.block))
+    return { text: joinLines(lines, vocabulary), rects: rectsOf(parts) }
+  }
+
+  return {
+    async paragraphAt({ page, x, y }, reach = DEFAULT_REACH) {
+      store.forgetFailures()
+      const layout = await store.layout(page)
+      if (layout.blocks.length === 0) return { found: 'pageWithoutText' }
+      const index = blockAt(layout, x, y, reach)
+      if (index === undefined) return { found: 'nothing' }
+      const parts = await partsOfParagraph(partAt(layout, index), store.layoutIfReadable)
+      return { found: 'paragraph', paragraph: await paragraphOf(parts) }
+    },
+
+    async prepare(page) {
+      for (const each of [page, page + 1, page - 1]) await store.layoutIfReadable(each)
+    },
+
+    async readDocument({ signal, onProgress } = {}) {
+      store.forgetFailures()
+      const paragraphs: Paragraph[] = []
+      const resumed = new Set<string>()
+      let pagesWithoutText = 0
+      for (let page = 1; page <= source.pageCount; page++) {
+        signal?.throwIfAborted()
+        const layout = await store.layoutIfReadable(page)
+        if (!layout?.blocks.length) pagesWithoutText++
+        for (let index = 0; layout && index < layout.blocks.length; index++) {
+          if (resumed.delete(`${page}:${index}`)) continue
+          const parts = await partsOfParagraph(partAt(layout, index), store.layoutIfReadable)
+          for (const part of parts.slice(1)) resumed.add(`${part.layout.page}:${part.index}`)
+          paragraphs.push(await paragraphOf(parts))
+        }
+        onProgress?.(page, source.pageCount)
+      }
+      signal?.throwIfAborted()
+      return { paragraphs, pagesWithoutText }
+    },
+  }
+}
+
+/** One rectangle for each stretch of the paragraph that nothing else interrupts. */
+function rectsOf(parts: Part[]): PageRect[] {
+  const boxOf = (part: Part) => boxAround(linesOf(part.block))
+  return splitWhere(parts, (part, stretch) => {
+    const previous = stretch[stretch.length - 1]!
+    if (part.layout.page !== previous.layout.page || part.index !== previous.index + 1) return true
+    const [upper, lower] = [boxOf(previous), boxOf(part)]
+    return horizontalOverlap(upper, lower) <= 0 || Math.abs(lower.top - upper.bottom) > 3 * part.block.size
+  }).map((stretch) => {
+    const { layout, index } = stretch[0]!
+    const box = displayedBox(layout.blocks[index]!.frame, boxAround(stretch.map(boxOf)))
+    return { page: layout.page, x: box.left, y: box.top, width: widthOf(box), height: heightOf(box) }
+  })
+}

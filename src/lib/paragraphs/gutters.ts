@@ -1,0 +1,34 @@
+import { WIDEST_SPACE } from './fragments'
+import type { Fragment } from './model'
+import type { SpanGrid } from './spanGrid'
+import { countOf } from './statistics'
+
+/** Two double-spaced lines, or four single-spaced ones. */
+const REACH_EMS = 5.2
+
+/**
+ * Whether the blank between two fragments of a row goes on above or below it with text along its right side.
+ * A wide space in a justified line does not: the next line covers it.
+ */
+export function isGutter(before: Fragment, after: Fragment, near: SpanGrid<Fragment>): boolean {
+  const em = Math.min(before.size, after.size)
+  const { baseline } = after
+  const around = near(before.right, after.left + 2 * em, baseline - REACH_EMS * em, baseline + REACH_EMS * em)
+  around.sort((a, b) => Math.abs(a.baseline - baseline) - Math.abs(b.baseline - baseline))
+
+  const edges = [after.left]
+  for (const direction of [-1, 1]) {
+    let from = before.right
+    let to = after.left
+    for (const other of around) {
+      if ((other.baseline - baseline) * direction < 0.6 * em) continue
+      const onTheRight = other.left - from > to - other.right
+      if (onTheRight) to = Math.min(to, other.left)
+      else from = Math.max(from, other.right)
+      if (to - from < WIDEST_SPACE * em) break
+      if (onTheRight) edges.push(other.left)
+    }
+  }
+  if (after.left - before.right > 2 * em && edges.length >= 3) return true
+  return edges.some((edge) => countOf(edges, (other) => Math.abs(other - edge) < 0.1 * em) >= 3)
+}

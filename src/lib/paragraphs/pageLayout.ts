@@ -1,0 +1,78 @@
+import { splitStack } from './breaks'
+import { attachEquations } from './equations'
+import type { Frame } from './frame'
+import { findFurniture } from './furniture'
+import { type Block, type Line, type Margins, sameSize, widthOf } from './model'
+import type { Layer, PageLines } from './pageLines'
+import { inReadingOrder } from './readingOrder'
+import { blockOf, roleOf, type Surroundings } from './roles'
+import { createSpanGrid } from './spanGrid'
+import { columnsOf, findStacks } from './stacks'
+import { heaviest } from './statistics'
+import { measureTypeStyle, type TypeStyle } from './typeStyle'
+
+export interface PlacedBlock {
+  block: Block
+  frame: Frame
+}
+
+export interface PageLayout {
+  page: number
+  /** In reading order. */
+  blocks: PlacedBlock[]
+  style: TypeStyle
+  /** The length of the page's diagonal, to compare type on pages of different sizes. */
+  scale: number
+}
+
+/** `neighbours` are the pages around this one, those that face the same way first. */
+export function layOutPage(page: number, own: PageLines, neighbours: PageLines[]): PageLayout {
+  const scaleOf = ({ width, height }: PageLines) => Math.hypot(width, height)
+  const alike = neighbours.filter((other) => sameSize(scaleOf(other), scaleOf(own)))
+  const mainChains = (lines: PageLines) => lines.layers[0]?.chains ?? []
+  const style = measureTypeStyle([own, ...alike].flatMap(mainChains))
+  const furniture = findFurniture(own, alike, style.bodySize)
+  let columns: Margins[] | undefined
+  const columnsElsewhere = () => (columns ??= alike.flatMap((other) => columnsOf(mainChains(other))))
+
+  const blocks = own.layers.flatMap((layer, index) => {
+    const found = findBlocks(layer, furniture, style, index === 0 ? columnsElsewhere : () => [])
+    // Text that runs across the page's main direction belongs to a figure or table.
+    return found.map((block) => ({
+      block: index === 0 ? block : { ...block, role: 'label' as const },
+      frame: layer.frame,
+    }))
+  })
+  return { page, blocks, style, scale: scaleOf(own) }
+}
+
+function findBlocks(
+  layer: Layer,
+  furniture: Set<Line>,
+  style: TypeStyle,
+  columnsElsewhere: () => Margins[],
+): Block[] {
+  const kept = (line: Line) => !furniture.has(line)
+  const lines = layer.lines.filter(kept)
+  const chains = layer.chains.map((chain) => chain.filter(kept)).filter((chain) => chain.length > 0)
+  const near = createSpanGrid(lines)
+  const surroundings: Surroundings = {
+    style,
+    bodyFont: heaviest(
+      lines.filter((line) => sameSize(line.size, style.bodySize)),
+      (line) => line.font,
+      widthOf,
+    ),
+    sharesRow: (line, { left, right }) => {
+      const { baseline, size } = line
+      const from = Math.max(left + size, line.left - 30 * size)
+      const to = Math.min(right - size, line.right + 30 * size)
+      return near(from, to, baseline - 0.4 * size, baseline + 0.4 * size).some((other) => other !== line)
+    },
+  }
+  const blocks = findStacks(chains, style, columnsElsewhere).flatMap((stack) =>
+    splitStack(stack, style).map((paragraph) => blockOf(paragraph, stack.margins, 'prose')),
+  )
+  for (const block of blocks) block.role = roleOf(block, surroundings)
+  return attachEquations(inReadingOrder(blocks))
+}

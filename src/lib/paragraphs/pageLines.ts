@@ -1,0 +1,42 @@
+import { attachDropCaps } from './dropCaps'
+import type { Frame } from './frame'
+import { withoutLineNumbers } from './lineNumbers'
+import { findLines } from './lines'
+import { type Line, type Run, widthOf } from './model'
+import { type PageContent, runsByDirection } from './runs'
+import { type Chain, chainLines } from './stacks'
+
+/** The text that runs in one direction. */
+export interface Layer {
+  frame: Frame
+  lines: Line[]
+  chains: Chain[]
+}
+
+/** All that can be known of a page without looking at another. */
+export interface PageLines {
+  width: number
+  height: number
+  /** The direction with the most text comes first. */
+  layers: Layer[]
+}
+
+const lengthOf = (runs: Run[]) => runs.reduce((sum, run) => sum + run.text.length, 0)
+
+export function readLines(page: PageContent): PageLines {
+  const layers = runsByDirection(page)
+    .map((runs, turns) => ({ runs, turns, length: lengthOf(runs) }))
+    .filter(({ length }) => length > 0)
+    .sort((a, b) => b.length - a.length)
+    .map(({ runs, turns }) => layerOf(runs, turns))
+  return { width: page.viewport.width, height: page.viewport.height, layers }
+}
+
+function layerOf(runs: Run[], turns: number): Layer {
+  const mirrored = runs.reduce((sum, run) => sum + (run.rightToLeft ? 1 : -1) * widthOf(run), 0) > 0
+  const found = findLines(withoutLineNumbers(runs))
+  const lines = attachDropCaps(
+    mirrored ? found.map((line) => ({ ...line, left: -line.right, right: -line.left })) : found,
+  ).sort((a, b) => a.baseline - b.baseline || a.left - b.left)
+  return { frame: { turns, mirrored }, lines, chains: chainLines(lines) }
+}
