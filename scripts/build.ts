@@ -1,10 +1,14 @@
-import { existsSync, renameSync, rmSync } from 'node:fs'
+import { copyFileSync, existsSync, renameSync, rmSync } from 'node:fs'
+import { writeFile } from 'node:fs/promises'
+import { collectLicenses } from './licenses'
 import { step } from './setup/commands.mjs'
+import { applyPatches } from './setup/dependencies.mjs'
 import { makeIfStale, type Target } from './stale'
 import { script, tool } from './tools'
 
 export const LAUNCHER = 'build/launcher.mjs'
 const VIEWER = 'build/viewer'
+const LICENSES = 'build/licenses.txt'
 const WEB = 'build/web'
 
 const TOOLCHAIN = ['package.json', 'package-lock.json', 'patches', 'tsconfig.json', 'scripts/build.ts']
@@ -15,20 +19,17 @@ const viewer: Target = {
   make: () => step('Building the PDF viewer', process.execPath, script('scripts/buildViewer.ts')),
 }
 
+const licenses: Target = {
+  output: LICENSES,
+  inputs: [...TOOLCHAIN, 'scripts/licenses.ts', 'LICENSE', 'NOTICE.md'],
+  make: () => writeFile(LICENSES, collectLicenses()),
+}
+
 const web: Target = {
   output: WEB,
-  inputs: [
-    ...TOOLCHAIN,
-    VIEWER,
-    'app',
-    'app.json',
-    'assets',
-    'babel.config.js',
-    'metro.config.js',
-    'public',
-    'src',
-  ],
+  inputs: [...TOOLCHAIN, VIEWER, LICENSES, 'app', 'app.json', 'assets', 'metro.config.js', 'public', 'src'],
   async make() {
+    await applyPatches()
     // Built aside, so that a failed build leaves the last good one in place.
     const next = `${WEB}.next`
     await step(
@@ -36,6 +37,7 @@ const web: Target = {
       process.execPath,
       tool('expo', 'export', '--platform', 'web', '--output-dir', next),
     )
+    copyFileSync(LICENSES, `${next}/licenses.txt`)
     rmSync(WEB, { recursive: true, force: true })
     renameSync(next, WEB)
   },
@@ -59,15 +61,16 @@ const launcher: Target = {
   },
 }
 
-/** Metro and Jest import the viewer as an asset, so it comes before either. */
-export async function buildViewer() {
+/** What every platform's build takes in, so it comes before Metro or Jest. */
+export async function buildAssets() {
+  await makeIfStale(licenses)
   if (existsSync('scripts/buildViewer.ts')) await makeIfStale(viewer)
 }
 
 export const buildLauncher = () => makeIfStale(launcher)
 
 export async function buildAll() {
-  await buildViewer()
+  await buildAssets()
   await makeIfStale(web)
   await buildLauncher()
 }

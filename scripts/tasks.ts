@@ -1,7 +1,9 @@
 import { parseOptions } from '../desktop/options'
 import { ensureChromium } from './browser'
-import { buildAll, buildLauncher, buildViewer, LAUNCHER } from './build'
+import { buildAll, buildAssets, buildLauncher, LAUNCHER } from './build'
+import { restoreManifest, slimManifest } from './manifest'
 import { exitWith, run } from './setup/commands.mjs'
+import { applyPatches } from './setup/dependencies.mjs'
 import { script, tool } from './tools'
 
 const node = (args: string[]) => run(process.execPath, args)
@@ -34,9 +36,27 @@ const TASKS: Record<string, (args: string[]) => Promise<void>> = {
   tap: (args) => node(script('scripts/tap.ts', ...args)),
 
   async expo(args) {
-    await buildViewer()
+    await buildAssets()
     await node(tool('expo', ...args))
   },
+
+  async icons() {
+    await ensureChromium()
+    await node(script('scripts/drawIcons.ts'))
+  },
+
+  // The only script that npm runs when it installs from a git URL, so it has to build.
+  async prepare() {
+    await applyPatches()
+    await buildAll()
+  },
+
+  async prepack() {
+    await buildAll()
+    slimManifest()
+  },
+
+  postpack: async () => restoreManifest(),
 }
 
 async function main([name = '', ...args]: string[]) {

@@ -7,22 +7,35 @@ import { ROOT, step } from './commands.mjs'
 const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'))
 
 /**
+ * @param {string} root
+ * @returns {{ folder: string, version: string, dev?: boolean, optional?: boolean }[]}
+ */
+export function lockedPackages(root) {
+  return Object.entries(readJson(join(root, 'package-lock.json')).packages)
+    .filter(([folder]) => folder !== '')
+    .map(([folder, entry]) => ({ ...entry, folder }))
+}
+
+/**
  * Whether every package in the lock file is installed at its version. Optional ones are for other platforms.
  * @param {string} root
  */
 export function matchesLockFile(root) {
-  /** @type {Record<string, { version: string, optional?: boolean }>} */
-  const packages = readJson(join(root, 'package-lock.json')).packages
-  return Object.entries(packages).every(([folder, { version, optional }]) => {
-    if (folder === '') return true
+  return lockedPackages(root).every(({ folder, version, optional }) => {
     const manifest = join(root, folder, 'package.json')
     return existsSync(manifest) ? readJson(manifest).version.replace(/^v/, '') === version : optional
   })
 }
 
+export const applyPatches = () =>
+  step('Checking patches', process.execPath, ['node_modules/patch-package/index.js', '--error-on-fail'])
+
 export async function ensureDependencies() {
   if (matchesLockFile(ROOT)) return
-  await step('Installing dependencies (about a minute)', 'npm', ['ci', '--include=dev', '--loglevel=error'], {
+  // npm hands its own flags down to scripts, and "install --global" and "pack --dry-run" both lead here.
+  const flags = ['--global=false', '--dry-run=false', '--include=dev', '--ignore-scripts', '--loglevel=error']
+  await step('Installing dependencies (about a minute)', 'npm', ['ci', ...flags], {
     shell: process.platform === 'win32',
   })
+  await applyPatches()
 }

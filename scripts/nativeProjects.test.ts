@@ -1,0 +1,132 @@
+import { execFileSync } from 'node:child_process'
+import {
+  cpSync,
+  existsSync,
+  globSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { XMLParser } from 'fast-xml-parser'
+import { afterAll, beforeAll, describe, expect, it } from 'vitest'
+import { collectLicenses, shippedPackages } from './licenses'
+import { ROOT } from './setup/commands.mjs'
+import { tool } from './tools'
+
+/** Gradle merges these in from androidx.biometric, which expo-secure-store takes from Maven. */
+const FROM_MAVEN = ['android.permission.USE_BIOMETRIC', 'android.permission.USE_FINGERPRINT']
+
+const project = mkdtempSync(join(tmpdir(), 'prebuild-'))
+const read = (path: string) => readFileSync(join(project, path), 'utf8')
+
+const LISTS = ['uses-permission', 'uses-permission-sdk-23', 'intent-filter', 'action', 'data']
+const parser = new XMLParser({
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  removeNSPrefix: true,
+  isArray: (name) => LISTS.includes(name),
+})
+const manifestAt = (path: string) => parser.parse(read(path)).manifest
+
+function permissionsAt(path: string): { name: string; node?: string }[] {
+  const manifest = manifestAt(path)
+  return [...(manifest['uses-permission'] ?? []), ...(manifest['uses-permission-sdk-23'] ?? [])]
+}
+
+beforeAll(() => {
+  for (const path of ['app.json', 'package.json', 'assets', 'plugins'])
+    cpSync(join(ROOT, path), join(project, path), { recursive: true })
+  symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'), 'junction')
+  mkdirSync(join(project, 'build'))
+  writeFileSync(join(project, 'build/licenses.txt'), collectLicenses())
+  execFileSync(process.execPath, tool('expo', 'prebuild', '--no-install'), {
+    cwd: project,
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  })
+}, 300_000)
+
+afterAll(() => rmSync(project, { recursive: true }))
+
+describe('the Android project', () => {
+  const MANIFEST = 'android/app/src/main/AndroidManifest.xml'
+
+  it('asks only for the network, once the manifests of its libraries are merged in', () => {
+    const libraryManifests = shippedPackages()
+      .flatMap((folder) =>
+        ['android', 'ReactAndroid'].map((module) => `${folder}/${module}/src/main/AndroidManifest.xml`),
+      )
+      .filter((path) => existsSync(join(project, path)))
+    const declared = [MANIFEST, ...libraryManifests].flatMap(permissionsAt).map(({ name }) => name)
+    const removed = permissionsAt(MANIFEST)
+      .filter(({ node }) => node === 'remove')
+      .map(({ name }) => name)
+
+    const merged = new Set([...declared, ...FROM_MAVEN]).difference(new Set(removed))
+    expect([...merged].sort()).toEqual([
+      'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.INTERNET',
+    ])
+  })
+
+  it('takes PDFs from the share sheet and from "Open with"', () => {
+    const filters: { action: { name: string }[]; data?: { mimeType?: string }[] }[] =
+      manifestAt(MANIFEST).application.activity['intent-filter']
+    const actions = filters
+      .filter(({ data }) => data?.some(({ mimeType }) => mimeType === 'application/pdf'))
+      .flatMap(({ action }) => action.map(({ name }) => name))
+    expect(actions.sort()).toEqual(['android.intent.action.SEND', 'android.intent.action.VIEW'])
+  })
+
+  it('keeps keys out of backups and plain http on the device', () => {
+    expect(manifestAt(MANIFEST).application).toMatchObject({
+      dataExtractionRules: '@xml/secure_store_data_extraction_rules',
+      networkSecurityConfig: '@xml/network_security_config',
+    })
+    expect(read('android/app/src/main/res/xml/network_security_config.xml')).toContain(
+      '<base-config cleartextTrafficPermitted="false"',
+    )
+  })
+
+  it('has room for a large library', () => {
+    expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=512')
+  })
+})
+
+describe('the iOS project', () => {
+  const plists = () => globSync('ios/*/Info.plist', { cwd: project }).map(read)
+  const xcodeProject = () => read('ios/AcademicPdfReader.xcodeproj/project.pbxproj')
+
+  it('asks for no permission, in the app or its share extension', () => {
+    expect(plists()).toHaveLength(2)
+    expect(plists().join()).not.toMatch(
+      /UsageDescription|UIBackgroundModes|NSAllowsArbitraryLoads<\/key>\s*<true/,
+    )
+  })
+
+  it('takes PDFs from the share sheet and from "Open with"', () => {
+    for (const plist of plists()) expect(plist).toContain('com.adobe.pdf')
+  })
+
+  it('needs the iOS that pdf.js needs', () => {
+    expect(xcodeProject()).toContain('IPHONEOS_DEPLOYMENT_TARGET = 18.0')
+  })
+
+  it('carries the licences, as the Android project does', () => {
+    expect(xcodeProject()).toContain('licenses.txt in Resources')
+    const licenses = read('android/app/src/main/assets/licenses.txt')
+    for (const notice of [
+      'SIL OPEN FONT LICENSE',
+      'Ionicons',
+      'pdfjs-dist/cmaps/LICENSE',
+      'LICENSE_FOXIT',
+      'LICENSE_OPENJPEG',
+    ]) {
+      expect(licenses).toContain(notice)
+    }
+  })
+})
