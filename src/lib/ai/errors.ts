@@ -1,0 +1,46 @@
+export type HelpfulAction = 'settings' | 'retry'
+
+const KINDS = {
+  keyRejected: { message: 'Key rejected', actions: ['settings'] },
+  rateLimited: { message: 'Rate limited; try again shortly', actions: ['retry'] },
+  unavailable: { message: 'Provider unavailable', actions: ['retry'] },
+  offline: { message: 'Needs internet', actions: ['retry'] },
+  dailyLimit: { message: 'Rate limited until tomorrow', actions: ['settings'] },
+  unknownModel: { message: 'Model not found', actions: ['settings'] },
+  unknownDeployment: { message: 'Deployment not found', actions: ['settings'] },
+  badEndpoint: { message: "Couldn't reach the endpoint", actions: ['settings', 'retry'] },
+  noCredit: { message: 'No credit left', actions: ['settings', 'retry'] },
+  blocked: { message: 'Access blocked', actions: ['settings'] },
+  tooLong: { message: 'Too much text for this model', actions: ['settings'] },
+  badRequest: { message: 'Request not accepted', actions: ['settings'] },
+  declined: { message: 'The model declined', actions: ['settings'] },
+  cutShort: { message: 'The answer was cut short', actions: ['settings', 'retry'] },
+  empty: { message: 'The answer was empty', actions: ['retry'] },
+  invalidJson: { message: 'The answer was not valid JSON', actions: ['retry'] },
+  needsSetup: { message: 'Settings need attention', actions: ['settings'] },
+} satisfies Record<string, { message: string; actions: HelpfulAction[] }>
+
+export type ProviderErrorKind = keyof typeof KINDS
+
+interface Particulars {
+  detail?: string
+  retryAfterMs?: number
+}
+
+/** Every field is fit for the screen and for storage. It keeps no `cause`, which could quote a key. */
+export class ProviderError extends Error {
+  readonly kind: ProviderErrorKind
+  readonly actions: readonly HelpfulAction[]
+  readonly detail?: string
+  /** How long the provider asked to be left alone, where it said so. */
+  readonly retryAfterMs?: number
+
+  constructor(kind: ProviderErrorKind, { detail, retryAfterMs }: Particulars = {}) {
+    super(KINDS[kind].message)
+    this.name = 'ProviderError'
+    this.kind = kind
+    this.actions = KINDS[kind].actions
+    this.detail = detail
+    this.retryAfterMs = retryAfterMs
+  }
+}
