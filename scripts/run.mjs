@@ -5,7 +5,14 @@ import { exitWith, run } from './setup/commands.mjs'
 import { ensureDependencies } from './setup/dependencies.mjs'
 import { ensureNode } from './setup/node.mjs'
 
+/** npm passes a stop signal only to the shell that it started, which would leave the launcher holding its port. */
+function stopWithNpm() {
+  const shell = process.ppid
+  setInterval(() => process.ppid === shell || process.kill(process.pid, 'SIGTERM'), 200).unref()
+}
+
 async function main() {
+  if (process.env.npm_lifecycle_event) stopWithNpm()
   const node = await ensureNode()
   Object.assign(process.env, {
     PATH: dirname(node) + delimiter + process.env.PATH,
