@@ -1,0 +1,25 @@
+import { formatIdentifier, parseIdentifier, type Identifier } from './identifier'
+
+const SCHEME = /^[a-z][a-z\d+.-]*:\/\/+/i
+
+const withId = (path: string, identifier: Identifier) =>
+  `${path}?id=${encodeURIComponent(formatIdentifier(identifier))}`
+
+export const paperRoute = (identifier: Identifier) => withId('/archive/paper', identifier)
+
+export const abstractPageUrl = (identifier: Identifier) =>
+  `https://arxiv.org/abs/${formatIdentifier(identifier)}`
+
+/**
+ * The route for an incoming link: an arXiv address, or the app's own scheme followed by an identifier in any
+ * spelling, as its path or as a parameter.
+ */
+export function archiveRouteFor(link: string): string {
+  const target = link.replace(SCHEME, '').replace(/^\/+/, '')
+  // An ordinary launch arrives as the bare scheme.
+  if (target === '') return '/'
+  const [path = '', query] = target.split(/[?#]/)
+  const parameters = [...new URLSearchParams(query).values()]
+  const identifier = [path, ...parameters].map(parseIdentifier).find(Boolean)
+  return identifier ? withId('/archive/link', identifier) : '/archive/link'
+}
