@@ -1,0 +1,42 @@
+import type { KeyPress } from '../viewer/textSurface'
+
+export type ReaderCommand =
+  'nextPage' | 'previousPage' | 'firstPage' | 'lastPage' | 'find' | 'closeFind' | 'toggleTranslate'
+
+const PLAIN_KEYS = new Map<string, ReaderCommand>([
+  ['arrowright', 'nextPage'],
+  ['arrowdown', 'nextPage'],
+  ['pagedown', 'nextPage'],
+  ['arrowleft', 'previousPage'],
+  ['arrowup', 'previousPage'],
+  ['pageup', 'previousPage'],
+  ['home', 'firstPage'],
+  ['end', 'lastPage'],
+  ['escape', 'closeFind'],
+  // Browsers keep Cmd-T for themselves.
+  ['t', 'toggleTranslate'],
+])
+
+const COMMAND_KEYS = new Map<string, ReaderCommand>([
+  ['f', 'find'],
+  ['t', 'toggleTranslate'],
+])
+
+/** Null for a key that the Reader leaves alone. With Shift, the arrows extend a selection. */
+export function commandFor({ key, command, shift }: KeyPress): ReaderCommand | null {
+  if (shift) return null
+  return (command ? COMMAND_KEYS : PLAIN_KEYS).get(key.toLowerCase()) ?? null
+}
+
+export type KeyEvent = { key: string } & Partial<
+  Record<'metaKey' | 'ctrlKey' | 'altKey' | 'shiftKey', boolean>
+>
+
+/** Null with Alt, or with the modifier that is not this system's command key: those shortcuts are the system's. */
+export function keyPressOf(event: KeyEvent, onApple: boolean): KeyPress | null {
+  const [command, foreign] = onApple ? [event.metaKey, event.ctrlKey] : [event.ctrlKey, event.metaKey]
+  if (event.altKey || foreign) return null
+  return { key: event.key, command: Boolean(command), shift: Boolean(event.shiftKey) }
+}
+
+export const isAppleBrowser = (userAgent: string) => /Macintosh|iPad|iPhone/.test(userAgent)
