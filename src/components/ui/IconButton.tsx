@@ -9,9 +9,11 @@ interface Props extends Omit<TouchableProps, 'children'> {
   icon: IconName
   /** Makes it a toggle, which is tinted while on. */
   on?: boolean
+  /** For a button that repeats down a list: paler, and never tinted. */
+  quiet?: boolean
 }
 
-export function IconButton({ label, icon, on, style, ...props }: Props) {
+export function IconButton({ label, icon, on, quiet, style, ...props }: Props) {
   const colors = useColors()
   const toggleState = Platform.OS === 'web' ? { 'aria-pressed': on } : { 'aria-selected': on }
   return (
@@ -19,9 +21,9 @@ export function IconButton({ label, icon, on, style, ...props }: Props) {
       aria-label={label}
       {...toggleState}
       {...props}
-      style={[styles.button, on && { backgroundColor: colors.accentTint }, style]}
+      style={[styles.button, on && !quiet && { backgroundColor: colors.accentTint }, style]}
     >
-      <Icon name={icon} color={on ? 'onAccentTint' : 'text'} />
+      <Icon name={icon} color={on ? 'onAccentTint' : quiet ? 'muted' : 'text'} />
     </Touchable>
   )
 }

@@ -20,3 +20,15 @@ export interface IncomingFile {
   /** Removes the temporary copy that the system or a download made. Never touches the reader's original. */
   discard(): Promise<void>
 }
+
+/** The ways in which a platform hands files to the app. */
+export interface IncomingFiles {
+  /** Empty when the reader cancels. */
+  pick(): Promise<IncomingFile[]>
+  /** Whether a link that opened the app stands for "Open with" or the share sheet. */
+  bringsFiles(link: string): boolean
+  broughtBy(link: string): Promise<IncomingFile[]>
+  onDrop(listener: (files: IncomingFile[]) => void): void
+  /** Removes the temporary copies of an import that the app's death cut short. */
+  removeLeftovers(): void
+}

@@ -1,0 +1,50 @@
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsWide } from '@/hooks/useIsWide'
+import type { LibraryDocument } from '@/lib/library/document'
+import { space } from '@/theme/metrics'
+import { DocumentItem } from './DocumentItem'
+
+const NARROWEST_CELL = 190
+
+interface Props {
+  documents: LibraryDocument[]
+  onMenu(document: LibraryDocument): void
+}
+
+export function DocumentList({ documents, onMenu }: Props) {
+  const { width, height, fontScale } = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const wide = useIsWide()
+  const room = width - insets.left - insets.right - space.xl
+  const columns = wide ? Math.max(2, Math.floor(room / (NARROWEST_CELL * fontScale + space.xl))) : 1
+  const leastRowHeight = wide ? 400 : 130
+  return (
+    <FlatList
+      // A list cannot change its number of columns in place.
+      key={columns}
+      role="list"
+      aria-label="Documents"
+      data={documents}
+      numColumns={columns}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={Math.ceil(height / leastRowHeight)}
+      maxToRenderPerBatch={2}
+      windowSize={3}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[wide ? styles.grid : styles.list, { paddingBottom: insets.bottom + space.lg }]}
+      renderItem={({ item }) => (
+        <View style={wide && [styles.cell, { width: `${100 / columns}%` }]}>
+          <DocumentItem document={item} inGrid={wide} onMenu={onMenu} />
+        </View>
+      )}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: space.xl / 2 },
+  cell: { paddingHorizontal: space.xl / 2, paddingTop: space.xs, paddingBottom: space.md },
+  list: { paddingHorizontal: space.lg },
+})
