@@ -2,6 +2,7 @@ import { useFonts, type FontSource } from 'expo-font'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useCallback, useEffect, useState } from 'react'
 import { describeError } from '@/lib/errors'
+import { startReceivingFiles } from '@/services/imports'
 import { start } from '@/services/startup'
 
 void preventAutoHideAsync()
@@ -20,9 +21,11 @@ export function useStartup(fonts: Record<string, FontSource>) {
 
   // The system's own fonts are better than no library.
   const settled = outcome !== null && (fontsLoaded || fontError !== null)
+  const failure = outcome?.failure ?? null
   useEffect(() => {
     if (settled) hide()
-  }, [settled])
+    if (settled && !failure) startReceivingFiles()
+  }, [settled, failure])
 
-  return { settled, failure: outcome?.failure ?? null, retry: load }
+  return { settled, failure, retry: load }
 }

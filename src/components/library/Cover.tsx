@@ -10,13 +10,22 @@ export function Cover({ document }: { document: LibraryDocument }) {
   const colors = useColors()
   const uri = useCoverUri(document.id)
   const { lastPage, pageCount, needsPassword } = document
-  const paint = { backgroundColor: colors.card, borderColor: colors.border, boxShadow: `0 1px 4px ${colors.shadow}` }
+  const paint = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  }
   return (
     <View style={[styles.cover, paint]} aria-hidden>
       <Icon name={needsPassword ? 'lock-closed-outline' : 'document-text-outline'} size={28} color="muted" />
       {uri && <Image source={{ uri }} resizeMode="cover" style={StyleSheet.absoluteFill} />}
       {lastPage > 1 && (
-        <View style={[styles.progress, { width: `${(100 * lastPage) / pageCount}%`, backgroundColor: colors.accent }]} />
+        <View
+          style={[
+            styles.progress,
+            { width: `${(100 * lastPage) / pageCount}%`, backgroundColor: colors.accent },
+          ]}
+        />
       )}
     </View>
   )

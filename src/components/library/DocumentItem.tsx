@@ -75,7 +75,12 @@ export const DocumentItem = memo(function DocumentItem({ document, inGrid, onMen
           quiet
           onPress={() => library.toggleBookmark(id).catch(showError)}
         />
-        <IconButton label={`More for ${title}`} icon="ellipsis-horizontal" quiet onPress={() => onMenu(document)} />
+        <IconButton
+          label={`More for ${title}`}
+          icon="ellipsis-horizontal"
+          quiet
+          onPress={() => onMenu(document)}
+        />
       </View>
     </View>
   )

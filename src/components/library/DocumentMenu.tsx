@@ -23,7 +23,8 @@ function RenameForm({ document, onClose }: Props) {
   function save() {
     const tidy = collapseSpaces(title)
     if (!tidy) setError('Type a title.')
-    else library.rename(document.id, tidy).then(onClose, (failure: unknown) => setError(describeError(failure)))
+    else
+      library.rename(document.id, tidy).then(onClose, (failure: unknown) => setError(describeError(failure)))
   }
   return (
     <>
@@ -55,7 +56,11 @@ export function DocumentMenu({ document, onClose }: Props) {
     onClose()
   }
   return (
-    <Sheet title={{ menu: title, rename: 'Rename', delete: 'Delete this document?' }[step]} visible onClose={onClose}>
+    <Sheet
+      title={{ menu: title, rename: 'Rename', delete: 'Delete this document?' }[step]}
+      visible
+      onClose={onClose}
+    >
       {step === 'menu' && (
         <View>
           <MenuItem
@@ -70,7 +75,9 @@ export function DocumentMenu({ document, onClose }: Props) {
       {step === 'rename' && <RenameForm document={document} onClose={onClose} />}
       {step === 'delete' && (
         <>
-          <Text>“{title}” will be removed, with its summary and translations. This can&apos;t be undone.</Text>
+          <Text>
+            “{title}” will be removed, with its summary and translations. This can&apos;t be undone.
+          </Text>
           <ButtonRow>
             <Button label="Cancel" look="quiet" onPress={onClose} />
             <Button label="Delete" look="danger" onPress={() => finish(library.remove(id))} />

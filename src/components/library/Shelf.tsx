@@ -55,7 +55,11 @@ export function Shelf({ documents, onMenu }: Props) {
       ) : arranged.length > 0 ? (
         <EmptyState icon="search" title="No matches" message="Try fewer words, or an author's surname." />
       ) : (
-        <EmptyState icon="star-outline" title="No bookmarks yet" message="Tap a document's star to keep it here." />
+        <EmptyState
+          icon="star-outline"
+          title="No bookmarks yet"
+          message="Tap a document's star to keep it here."
+        />
       )}
     </>
   )
@@ -63,7 +67,18 @@ export function Shelf({ documents, onMenu }: Props) {
 
 const styles = StyleSheet.create({
   controls: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.md },
-  wideControls: { flexDirection: 'row', gap: space.lg, paddingHorizontal: space.xl, paddingVertical: space.lg },
+  wideControls: {
+    flexDirection: 'row',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.lg,
+  },
   wideSearch: { width: 320 },
-  filters: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  filters: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 })

@@ -5,6 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStartup } from '@/hooks/useStartup'
 import { fontAssets } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
+import { ImportProgressCard } from '../library/ImportProgressCard'
+import { ImportSheets } from '../library/ImportSheets'
 import { ReaderLayer } from '../reader/ReaderLayer'
 import { iconFont } from '../ui/Icon'
 import { ToastHost } from '../ui/ToastHost'
@@ -26,6 +28,8 @@ export function AppShell() {
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }} />
       </View>
       <ReaderLayer />
+      <ImportSheets />
+      <ImportProgressCard />
       <ToastHost />
     </GestureHandlerRootView>
   )

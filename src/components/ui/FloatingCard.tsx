@@ -13,7 +13,11 @@ interface Props extends PropsWithChildren {
 /** A row of passing news above the foot of the screen. */
 export function FloatingCard({ role, outline, children }: Props) {
   const colors = useColors()
-  const paint = { backgroundColor: colors.surface, borderColor: colors[outline], boxShadow: `0 6px 20px ${colors.shadow}` }
+  const paint = {
+    backgroundColor: colors.surface,
+    borderColor: colors[outline],
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  }
   return (
     <View style={[styles.dock, { bottom: useSafeAreaInsets().bottom + space.xl }]}>
       <View role={role} style={[styles.card, paint]}>
@@ -24,7 +28,15 @@ export function FloatingCard({ role, outline, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: space.lg, right: space.lg, zIndex: 10, flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  dock: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    zIndex: 10,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
