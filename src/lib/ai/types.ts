@@ -4,6 +4,15 @@ import { z } from 'zod'
 export const providerIdSchema = z.enum(['vendorA', 'vendorB', 'vendorC', 'vendorA_cloud'])
 export type ProviderId = z.infer<typeof providerIdSchema>
 
+/** Where a request goes and which model answers it. Only Azure has an endpoint and an API version. */
+export interface Connection {
+  provider: ProviderId
+  /** On Azure, the deployment's name. */
+  model: string
+  endpoint: string | null
+  apiVersion: string | null
+}
+
 export interface Prompt {
   system: string
   user: string
@@ -24,4 +33,6 @@ export interface AiModel {
   name: string
   /** Resolves with complete, non-empty text. Rejects with a ProviderError, or with the signal's reason. */
   complete(prompt: Prompt, options: CompleteOptions): Promise<string>
+  /** Sends one tiny prompt, which proves the key, the model and the credit. Rejects as `complete` does. */
+  test(options: { signal: AbortSignal }): Promise<void>
 }

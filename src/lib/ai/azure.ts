@@ -1,0 +1,51 @@
+import type { Adapter } from './adapter'
+import { CHAT_FAILURE_RULES, chatBody, readChat } from './chatCompletions'
+
+// Azure counts the limit that is asked for, not the tokens used, against its quota for the minute.
+const MOST_OUTPUT_TOKENS = 8000
+
+export const azure: Adapter = {
+  name: 'Azure OpenAI',
+  defaultModel: '',
+  url: ({ endpoint, model, apiVersion }) =>
+    apiVersion
+      ? `${endpoint}/openai/deployments/${encodeURIComponent(model)}/chat/completions?api-version=${encodeURIComponent(apiVersion)}`
+      : `${endpoint}/openai/v1/chat/completions`,
+  headers: (key) => ({ 'api-key': key }),
+  // A deployment's name does not reveal its model, and every reasoning model accepts "low".
+  body: (call) => ({
+    ...chatBody(call, 'low'),
+    max_completion_tokens: Math.min(call.prompt.maxOutputTokens, MOST_OUTPUT_TOKENS),
+  }),
+  read: readChat,
+  failureRules: [
+    {
+      says: /invalid subscription key/,
+      kind: 'keyRejected',
+      detail: 'Azure OpenAI did not accept this key. Check that the key and the endpoint are of one resource.',
+    },
+    { says: /DeploymentNotFound/, kind: 'unknownDeployment' },
+    {
+      status: [401, 403],
+      says: /subscription[^.]* (disabled|suspended)|SubscriptionDisabled|quota|credit|spending limit/i,
+      kind: 'noCredit',
+    },
+    {
+      says: /Virtual Network|Firewall|Public access is disabled/i,
+      kind: 'blocked',
+      detail: "The resource's network rules refuse this network. The key is not at fault.",
+    },
+    {
+      says: /AuthenticationTypeDisabled/,
+      kind: 'blocked',
+      detail: 'This resource does not allow keys. Turn on key authentication in the Azure portal.',
+    },
+    { says: /NoCapacity|high demand/, kind: 'unavailable' },
+    ...CHAT_FAILURE_RULES,
+    {
+      status: [404, 405],
+      kind: 'badEndpoint',
+      detail: 'Azure OpenAI has nothing at this address. Check the endpoint, and try with no API version.',
+    },
+  ],
+}

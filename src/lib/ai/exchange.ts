@@ -1,0 +1,111 @@
+import { collapseSpaces, counted } from '../wording'
+import type { Call } from './adapter'
+import { ADAPTERS } from './adapters'
+import { withoutKey } from './apiKey'
+import { startDeadline, type TimeLimits } from './deadline'
+import { ProviderError } from './errors'
+import { explain } from './explain'
+import { classify, Refusal } from './failures'
+import { linesOf, readReply } from './replyStream'
+import type { CompleteOptions } from './types'
+
+export interface Transport {
+  fetch(url: string, init: RequestInit): Promise<Response>
+  isOnline(): boolean
+  limits: TimeLimits
+}
+
+const MOST_QUOTED_CHARACTERS = 300
+
+async function refusalOf(response: Response, onBytes: () => void) {
+  let text = ''
+  try {
+    for await (const lines of linesOf(response, onBytes)) text += lines
+    return new Refusal(response.status, JSON.parse(text), response.headers)
+  } catch {
+    // A gateway answers in HTML or plain text, and the status still tells the cause.
+    return new Refusal(response.status, text, response.headers)
+  }
+}
+
+const isRedirect = ({ type, status }: Response) => type === 'opaqueredirect' || (status >= 300 && status < 400)
+
+/** One request and its streamed reply. Only a ProviderError or the signal's reason comes out of a failure. */
+export async function exchange(transport: Transport, call: Call, key: string, options: CompleteOptions) {
+  const { connection } = call
+  const adapter = ADAPTERS[connection.provider]
+  const deadline = startDeadline(options.signal, transport.limits)
+  const unavailable = (detail: string) => explain('unavailable', connection, { detail })
+
+  // A followed redirect would carry the key's header to another host.
+  const send = (url: string, init?: { method: string; headers: Record<string, string>; body: string }) =>
+    transport.fetch(url, {
+      ...init,
+      headers: { ...init?.headers, ...adapter.headers(key) },
+      redirect: 'manual',
+      credentials: 'omit',
+      referrerPolicy: 'no-referrer',
+      signal: deadline.signal,
+    })
+
+  function explainRefusal(refusal: Refusal) {
+    const { kind, detail, retryAfterMs, providerWords } = classify(refusal, adapter.failureRules)
+    if (kind !== 'badRequest') return explain(kind, connection, { detail, retryAfterMs })
+    // Only here does the app not know the cause, so only here are the provider's words shown.
+    const words = collapseSpaces(withoutKey(providerWords, key)).slice(0, MOST_QUOTED_CHARACTERS)
+    return explain(kind, connection, {
+      detail: words ? `${adapter.name} says: ${words}` : `${adapter.name} gave no reason. Check the model's name.`,
+    })
+  }
+
+  async function explainNoResponse() {
+    if (!transport.isOnline()) return explain('offline', connection, { detail: 'The connection was lost.' })
+    if (connection.endpoint) {
+      const detail = `Check that ${new URL(connection.endpoint).host} is right and that you're online. On a computer, the resource must also allow requests from a browser.`
+      return explain('badEndpoint', connection, { detail })
+    }
+    const probe = adapter.keyProbeUrl && (await send(adapter.keyProbeUrl).catch(() => null))
+    if (!probe) return explain('offline', connection, { detail: `Couldn't reach ${adapter.name}.` })
+    const error = explainRefusal(await refusalOf(probe, deadline.heard))
+    // Any other answer is about listing models, which a good key may be barred from.
+    return error.kind === 'keyRejected' ? error : unavailable(`${adapter.name} did not answer the request.`)
+  }
+
+  async function converse() {
+    const body = JSON.stringify(adapter.body(call))
+    const request = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body }
+    const response = await send(adapter.url(connection), request).catch(() => null)
+    if (!response) throw await explainNoResponse()
+    deadline.heard()
+    if (isRedirect(response)) {
+      const detail = `The request to ${adapter.name} was redirected, and a key is never sent on to another address.`
+      throw explain(connection.endpoint ? 'badEndpoint' : 'unavailable', connection, { detail })
+    }
+    if (!response.ok) throw await refusalOf(response, deadline.heard)
+    const { text, ending } = await readReply(response, adapter, { onBytes: deadline.heard, onText: options.onText })
+    if (ending !== 'complete') throw explain(ending, connection)
+    if (!text.trim()) throw explain('empty', connection)
+    return text
+  }
+
+  function explainFailure(error: unknown) {
+    if (error instanceof Refusal) return explainRefusal(error)
+    const passed = deadline.passed()
+    if (passed) {
+      const seconds = counted(transport.limits[passed] / 1000, 'second')
+      const what = passed === 'silenceMs' ? 'sent nothing for' : 'had not finished after'
+      return unavailable(`${adapter.name} ${what} ${seconds}.`)
+    }
+    if (error instanceof ProviderError) return error
+    if (!transport.isOnline()) return explain('offline', connection, { detail: 'The connection was lost.' })
+    return unavailable(`The reply from ${adapter.name} broke off or could not be read.`)
+  }
+
+  try {
+    return await converse()
+  } catch (error) {
+    throw options.signal.aborted ? options.signal.reason : explainFailure(error)
+  } finally {
+    deadline.end()
+  }
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod'
+import { ADAPTERS } from './adapters'
+import { parseAzureEndpoint } from './azureEndpoint'
+import { FieldError, unwrapPasted } from './pasted'
+import type { Connection, ProviderId } from './types'
+
+export const settingsSchema = z.object({
+  /** Empty means the provider's default, so that a new release can replace a retired model. */
+  model: z.string(),
+  endpoint: z.string().nullable(),
+  deployment: z.string().nullable(),
+  apiVersion: z.string().nullable(),
+})
+export type ProviderSettings = z.infer<typeof settingsSchema>
+export type SettingName = keyof ProviderSettings
+
+export const NO_SETTINGS: ProviderSettings = { model: '', endpoint: null, deployment: null, apiVersion: null }
+
+/** These fields are stored in the clear and put in addresses, so a key pasted into one must not be kept. */
+const LOOKS_LIKE_A_KEY = /^(sk-|AIza|AQ\.).{20}|[A-Za-z\d]{32}/
+
+function parseName(typed: string, what: string) {
+  const name = unwrapPasted(typed).replace(/^models\//, '')
+  if (LOOKS_LIKE_A_KEY.test(name)) throw new FieldError('This looks like a key. Paste it into the key field.')
+  if (name && !/^\w[\w.:@/-]{0,127}$/.test(name))
+    throw new FieldError(`A ${what} name has only letters, digits and marks such as - and . with no spaces.`)
+  return name
+}
+
+function parseApiVersion(typed: string) {
+  const version = unwrapPasted(typed)
+    .toLowerCase()
+    .replace(/^\??api-version=/, '')
+  // These all mean the current API, which takes no version.
+  if (['', 'v1', 'preview', 'latest'].includes(version)) return null
+  if (!/^\d{4}-\d\d-\d\d(-preview)?$/.test(version))
+    throw new FieldError('Enter a version such as 2025-04-01-preview, or leave this empty.')
+  return version
+}
+
+const PARSERS: Record<SettingName, (typed: string) => Partial<ProviderSettings>> = {
+  model: (typed) => ({ model: parseName(typed, 'model') }),
+  deployment: (typed) => ({ deployment: parseName(typed, 'deployment') || null }),
+  apiVersion: (typed) => ({ apiVersion: parseApiVersion(typed) }),
+  endpoint(typed) {
+    const { endpoint, deployment, apiVersion } = parseAzureEndpoint(typed)
+    if (!deployment) return { endpoint }
+    return { endpoint, ...PARSERS.deployment(deployment), ...PARSERS.apiVersion(apiVersion ?? '') }
+  },
+}
+
+/** The settings that one field's text stands for. Throws a FieldError. */
+export const parseSetting = (name: SettingName, typed: string) => PARSERS[name](typed)
+
+export const hasOwnEndpoint = (provider: ProviderId) => provider === 'vendorA_cloud'
+
+export const connectionOf = (provider: ProviderId, settings: ProviderSettings): Connection => ({
+  provider,
+  model: (hasOwnEndpoint(provider) ? settings.deployment : settings.model) || ADAPTERS[provider].defaultModel,
+  endpoint: settings.endpoint,
+  apiVersion: settings.apiVersion,
+})
