@@ -12,7 +12,9 @@ export function parseApiKey(typed: string) {
     throw new FieldError('This is a shortened view of a key. Copy the whole key, or make a new one.')
   if (/\s/.test(key)) throw new FieldError('A key has no spaces in it. Copy it again, on its own.')
   if (/[^!-~]/.test(key))
-    throw new FieldError('This has a character that no key has, such as an accent or a long dash. Copy it again.')
+    throw new FieldError(
+      'This has a character that no key has, such as an accent or a long dash. Copy it again.',
+    )
   return key
 }
 

@@ -22,7 +22,8 @@ export const azure: Adapter = {
     {
       says: /invalid subscription key/,
       kind: 'keyRejected',
-      detail: 'Azure OpenAI did not accept this key. Check that the key and the endpoint are of one resource.',
+      detail:
+        'Azure OpenAI did not accept this key. Check that the key and the endpoint are of one resource.',
     },
     { says: /DeploymentNotFound/, kind: 'unknownDeployment' },
     {

@@ -46,7 +46,10 @@ export function readChat(payload: unknown): Piece {
   const choice = replySchema.parse(payload).choices?.[0]
   const message = choice?.delta ?? choice?.message
   if (message?.refusal) return { ending: 'declined' }
-  return { text: message?.content, ending: choice?.finish_reason ? endingOf(choice.finish_reason) : undefined }
+  return {
+    text: message?.content,
+    ending: choice?.finish_reason ? endingOf(choice.finish_reason) : undefined,
+  }
 }
 
 export const CHAT_FAILURE_RULES: FailureRule[] = [

@@ -28,7 +28,8 @@ async function refusalOf(response: Response, onBytes: () => void) {
   }
 }
 
-const isRedirect = ({ type, status }: Response) => type === 'opaqueredirect' || (status >= 300 && status < 400)
+const isRedirect = ({ type, status }: Response) =>
+  type === 'opaqueredirect' || (status >= 300 && status < 400)
 
 /** One request and its streamed reply. Only a ProviderError or the signal's reason comes out of a failure. */
 export async function exchange(transport: Transport, call: Call, key: string, options: CompleteOptions) {
@@ -54,7 +55,9 @@ export async function exchange(transport: Transport, call: Call, key: string, op
     // Only here does the app not know the cause, so only here are the provider's words shown.
     const words = collapseSpaces(withoutKey(providerWords, key)).slice(0, MOST_QUOTED_CHARACTERS)
     return explain(kind, connection, {
-      detail: words ? `${adapter.name} says: ${words}` : `${adapter.name} gave no reason. Check the model's name.`,
+      detail: words
+        ? `${adapter.name} says: ${words}`
+        : `${adapter.name} gave no reason. Check the model's name.`,
     })
   }
 
@@ -82,7 +85,10 @@ export async function exchange(transport: Transport, call: Call, key: string, op
       throw explain(connection.endpoint ? 'badEndpoint' : 'unavailable', connection, { detail })
     }
     if (!response.ok) throw await refusalOf(response, deadline.heard)
-    const { text, ending } = await readReply(response, adapter, { onBytes: deadline.heard, onText: options.onText })
+    const { text, ending } = await readReply(response, adapter, {
+      onBytes: deadline.heard,
+      onText: options.onText,
+    })
     if (ending !== 'complete') throw explain(ending, connection)
     if (!text.trim()) throw explain('empty', connection)
     return text

@@ -21,7 +21,9 @@ const replySchema = z.object({
         finishReason: z.string().optional(),
         content: z
           .object({
-            parts: z.array(z.object({ text: z.string().optional(), thought: z.boolean().optional() })).optional(),
+            parts: z
+              .array(z.object({ text: z.string().optional(), thought: z.boolean().optional() }))
+              .optional(),
           })
           .optional(),
       }),
@@ -72,7 +74,8 @@ export const gemini: Adapter = {
     {
       says: /SERVICE_DISABLED|API_KEY_\w+_BLOCKED/,
       kind: 'blocked',
-      detail: "This key is restricted, or its project has the Gemini API turned off. Check it in Google's console.",
+      detail:
+        "This key is restricted, or its project has the Gemini API turned off. Check it in Google's console.",
     },
     {
       says: /FAILED_PRECONDITION/,

@@ -1,3 +1,4 @@
+import type { Call } from './adapter'
 import { ADAPTERS } from './adapters'
 import { ProviderError } from './errors'
 import { exchange, type Transport } from './exchange'
@@ -31,7 +32,7 @@ export function createModels(transport: Transport) {
       if (options.signal.aborted) throw options.signal.reason
       if (!transport.isOnline()) throw explain('offline', connection)
       const { schema } = options
-      const call = {
+      const call: Call = {
         connection,
         limitsThinking: accepted.thinkingLimit,
         ...(schema && !accepted.schema ? { prompt: withSchemaInWords(prompt, schema) } : { prompt, schema }),

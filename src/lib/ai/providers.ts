@@ -10,7 +10,13 @@ import { ProviderError } from './errors'
 import type { Transport } from './exchange'
 import { createKeyRing } from './keyRing'
 import { createModels } from './model'
-import { connectionOf, hasOwnEndpoint, NO_SETTINGS, settingsSchema, type ProviderSettings } from './providerSettings'
+import {
+  connectionOf,
+  hasOwnEndpoint,
+  NO_SETTINGS,
+  settingsSchema,
+  type ProviderSettings,
+} from './providerSettings'
 import { providerIdSchema, type AiModel, type Connection, type ProviderId } from './types'
 
 const configSchema = settingsSchema.extend({
@@ -35,7 +41,12 @@ interface Parts {
 }
 
 const PROVIDERS = providerIdSchema.options
-const blank = (provider: ProviderId): ProviderConfig => ({ provider, ...NO_SETTINGS, hasKey: false, keyLost: false })
+const blank = (provider: ProviderId): ProviderConfig => ({
+  provider,
+  ...NO_SETTINGS,
+  hasKey: false,
+  keyLost: false,
+})
 const needsSetup = (detail: string) => new ProviderError('needsSetup', { detail })
 
 export type Providers = ReturnType<typeof createProviders>
@@ -64,7 +75,12 @@ export function createProviders({ records, secrets, locks, preferences, transpor
     const entry = await keys.read(provider)
     const account: Account =
       entry && entry !== 'unreadable'
-        ? { ...config, hasKey: true, keyLost: false, savedKey: { end: keyEndOf(entry.key), endpoint: entry.endpoint } }
+        ? {
+            ...config,
+            hasKey: true,
+            keyLost: false,
+            savedKey: { end: keyEndOf(entry.key), endpoint: entry.endpoint },
+          }
         : { ...config, hasKey: false, keyLost: entry === 'unreadable' || config.hasKey || config.keyLost }
     return { account, isStale: account.hasKey !== stored.hasKey || account.keyLost !== stored.keyLost }
   }
@@ -96,7 +112,9 @@ export function createProviders({ records, secrets, locks, preferences, transpor
     if (hasOwnEndpoint(provider) && !(endpoint && model))
       throw needsSetup(`${name} needs an endpoint and a deployment name.`)
     if (entry.endpoint !== endpoint)
-      throw needsSetup('The key was saved for another endpoint, and is not sent to this one until you confirm it.')
+      throw needsSetup(
+        'The key was saved for another endpoint, and is not sent to this one until you confirm it.',
+      )
     return entry.key
   }
 
