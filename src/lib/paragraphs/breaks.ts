@@ -140,11 +140,12 @@ function isWrappedHeading(paragraph: Line[], line: Line, margins: Margins): bool
   )
 }
 
-/** The second line of a list item or reference entry stands to the right of the first. */
+/** The second line of a list item or reference entry stands to the right of the first, and the third under it. */
 function hangs(first: Line, second: Line, third: Line | undefined, finished: boolean): boolean {
-  if (!finished || startsListItem(first.text)) return !startsListItem(second.text) || !finished
-  if (!third) return true
-  return (
-    Math.abs(third.left - second.left) < 0.2 * second.size || second.right < first.right - 3 * second.size
-  )
+  const em = second.size
+  if (finished && startsListItem(second.text)) return false
+  if (!third || Math.abs(third.left - second.left) < 0.2 * em) return true
+  const opensParagraph =
+    second.right > third.right - em && !endsClause(second.text) && startsInLowerCase(third.text)
+  return !opensParagraph && (!finished || startsListItem(first.text) || second.right < first.right - 3 * em)
 }

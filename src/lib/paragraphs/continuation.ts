@@ -1,4 +1,5 @@
 import { LEAST_INDENT, startsWithRunInHeading, stopsShort } from './breaks'
+import { isText } from './block'
 import { adjoins } from './equations'
 import { type Block, sameSize, widthOf } from './model'
 import type { PageLayout } from './pageLayout'
@@ -10,8 +11,6 @@ export interface Part {
   index: number
   block: Block
 }
-
-const isText = ({ role }: Block) => role === 'prose' || role === 'item'
 
 /** Whether the block's last line leaves room to think that the paragraph goes on. */
 export function mayGoOn(block: Block): boolean {
@@ -32,9 +31,8 @@ export function sameFlow(a: Part, b: Part): boolean {
     const sharesFont = (one: Block, other: Block) => one.lines.some((line) => line.fonts.includes(other.font))
     if (sharesFont(a.block, b.block) || sharesFont(b.block, a.block)) return true
     // Some files embed a font anew for each page.
-    return (
-      a.layout.page !== b.layout.page && !a.block.first.monospace && Math.abs(measure(a) - measure(b)) < 3
-    )
+    const renamed = !a.layout.fonts.has(b.block.font) && !b.layout.fonts.has(a.block.font)
+    return renamed && Math.abs(measure(a) - measure(b)) < 3
   }
   return !sameSize(a.layout.scale, b.layout.scale) && Math.abs(measure(a) - measure(b)) < 1
 }
@@ -48,9 +46,7 @@ export function continues(before: Part, after: Part, between: Block[]): boolean 
   const samePage = layout.page === after.layout.page
   const lowerCase = startsInLowerCase(first.text)
   const indented = startsIndented(upper, lower)
-  const afterHeading = between.some(
-    (block) => block.role === 'heading' && headsSection(block, lower, between),
-  )
+  const afterHeading = between.some((block) => headsSection(block, lower))
   const inBody = sameSize(upper.size, layout.style.bodySize)
 
   if (upper.displayAfter) {
@@ -105,12 +101,9 @@ function startsIndented(upper: Block, lower: Block): boolean {
   )
 }
 
-/** A heading stands right above its section; bold words inside a figure or table do not. */
-function headsSection(heading: Block, lower: Block, between: Block[]): boolean {
-  return (
-    adjoins(heading, lower) || !between.some((block) => block.role === 'caption' || block.role === 'label')
-  )
-}
+/** A heading stands right above its section; bold words in a figure, a table or a footnote do not. */
+const headsSection = (block: Block, lower: Block) =>
+  block.role === 'heading' && block.size > 0.8 * lower.size && adjoins(block, lower)
 
 function sameMeasure(a: Part, b: Part): boolean {
   const measure = ({ block }: Part) => widthOf(block.margins) / block.size

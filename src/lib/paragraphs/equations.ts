@@ -1,5 +1,5 @@
 import { type Block, horizontalOverlap, type Line, widthOf } from './model'
-import { blockOf } from './roles'
+import { blockOf, isText } from './block'
 import { splitWhere } from './statistics'
 import { endsSentence, startsInLowerCase } from './wording'
 
@@ -18,7 +18,8 @@ const isNumbered = (line: Line, block: Block) =>
 function isPiece(block: Block): boolean {
   if (block.role === 'caption' || block.first.monospace) return false
   const { margins, size } = block
-  if (block.role === 'label' || block.lines.every((line) => isNumbered(line, block))) return true
+  if (block.role === 'label') return !leadsIn(block)
+  if (block.lines.every((line) => isNumbered(line, block))) return true
   const inset = block.left > margins.left + 1.8 * size && block.right < margins.right - size
   if (inset) return block.lines.every((line) => !line.wordy || RELATION.test(line.text))
   return (
@@ -49,16 +50,23 @@ export function attachEquations(ordered: Block[]): Block[] {
     if (block.role !== 'equation') return true
     const before = blocks[index - 1]
     const after = blocks[index + 1]
-    if (isText(before) && adjoins(before, block) && !endsSentence(before.last.text))
+    if (before && leadsIn(before) && adjoins(before, block) && !endsSentence(before.last.text)) {
       before.displayAfter = block
-    else if (isText(after) && adjoins(block, after) && startsInLowerCase(after.first.text))
+      if (before.role === 'label') before.role = 'prose'
+    } else if (after && isText(after) && adjoins(block, after) && startsInLowerCase(after.first.text))
       after.displayBefore = block
     else return true
     return false
   })
 }
 
-const isText = (block: Block | undefined): block is Block => block?.role === 'prose' || block?.role === 'item'
+/** Words at the start of a line, even a few such as "and thus", may lead into a display. */
+const leadsIn = (block: Block) =>
+  isText(block) ||
+  (block.role === 'label' &&
+    block.first.wordy &&
+    block.left < block.margins.left + 2.2 * block.size &&
+    !RELATION.test(block.first.text))
 
 export function adjoins(upper: Block, lower: Block): boolean {
   const gap = lower.top - upper.bottom

@@ -30,9 +30,9 @@ export function createFinder(source: PageSource): ParagraphFinder {
   const store = createPageStore(source)
 
   async function paragraphOf(parts: Part[]): Promise<Paragraph> {
-    const vocabulary = await store.vocabularyAround(parts[0]!.layout.page)
+    const spelling = await store.spellingAround(parts[0]!.layout.page)
     const lines = parts.flatMap((part) => linesOf(part.block))
-    return { text: joinLines(lines, vocabulary), rects: rectsOf(parts) }
+    return { text: joinLines(lines, spelling), rects: rectsOf(parts) }
   }
 
   return {

@@ -8,8 +8,9 @@ export function chainRuns(runs: Run[]): Fragment[] {
   const fragments: Fragment[] = []
   let fragment: Fragment | undefined
   let anchor: Run | undefined
-  for (const run of runs) {
+  for (let run of runs) {
     if (fragment && anchor && follows(fragment, run)) {
+      if (outlastsItsScript(run, fragment)) run = { ...run, baseline: fragment.baseline, size: fragment.size }
       fragment.runs.push(run)
       fragment.left = Math.min(fragment.left, run.left)
       fragment.right = Math.max(fragment.right, run.right)
@@ -24,7 +25,68 @@ export function chainRuns(runs: Run[]): Fragment[] {
       fragments.push(fragment)
     }
   }
-  return fragments
+  return bridgeFormulas(fragments)
+}
+
+/** pdf.js may report a subscript and the words after it as one run, in the subscript's size. */
+const outlastsItsScript = (run: Run, fragment: Fragment) =>
+  run.size < 0.9 * fragment.size &&
+  run.text.length > 14 &&
+  /\s\p{Ll}{2,}\s/u.test(run.text) &&
+  run.baseline >= fragment.baseline
+
+/** The most pieces that a fraction or a sum with limits falls into. */
+const MOST_FORMULA_PIECES = 10
+
+/** Where a line resumes after pieces drawn above and below it, the pieces are a formula within the line. */
+function bridgeFormulas(fragments: Fragment[]): Fragment[] {
+  const bridged: Fragment[] = []
+  for (let index = 0; index < fragments.length; index++) {
+    const fragment = fragments[index]!
+    for (let end; (end = endOfFormula(fragment, fragments, index + 1)) > 0; index = end) {
+      for (const piece of fragments.slice(index + 1, end + 1)) {
+        for (const run of piece.runs) fragment.runs.push(run)
+        fragment.right = Math.max(fragment.right, piece.right)
+      }
+    }
+    bridged.push(fragment)
+  }
+  return bridged
+}
+
+/** The index of the fragment with which `line` resumes, or 0. */
+function endOfFormula(line: Fragment, fragments: Fragment[], from: number): number {
+  const em = line.size
+  let right = line.right
+  let stacked = 0
+  for (let index = from; index < Math.min(from + MOST_FORMULA_PIECES, fragments.length); index++) {
+    const piece = fragments[index]!
+    const offset = Math.abs(piece.baseline - line.baseline) / em
+    const margin = index === from && offset > 0.2 ? 5 : 1.5
+    if (
+      offset > 1.75 ||
+      piece.left < line.right - 1.2 * em ||
+      piece.left > right + margin * em ||
+      piece.size > 1.1 * em
+    )
+      break
+    if (offset < 0.1 && piece.size > 0.9 * em) return index > from ? index : 0
+    if (piece.runs.some((run) => run.text.length > 12) || piece.left < line.left + 0.3 * em) break
+    // A fraction may also end the line.
+    const above = fragments[index - 1]!
+    const centred = Math.abs(above.left + above.right - piece.left - piece.right) < 0.4 * em
+    const clear = Math.min(above.left, piece.left) - line.right
+    if (
+      index === from + 1 &&
+      centred &&
+      above.baseline < line.baseline &&
+      piece.baseline > line.baseline &&
+      clear < em
+    )
+      stacked = index
+    right = Math.max(right, piece.right)
+  }
+  return stacked
 }
 
 /** Scripts are smaller than their line, and large operators are single characters. */

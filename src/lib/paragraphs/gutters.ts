@@ -16,6 +16,7 @@ export function isGutter(before: Fragment, after: Fragment, near: SpanGrid<Fragm
   const around = near(before.right, after.left + 2 * em, baseline - REACH_EMS * em, baseline + REACH_EMS * em)
   around.sort((a, b) => Math.abs(a.baseline - baseline) - Math.abs(b.baseline - baseline))
 
+  const narrowest = Math.min(WIDEST_SPACE * em, 0.95 * (after.left - before.right))
   const edges = [after.left]
   for (const direction of [-1, 1]) {
     let from = before.right
@@ -25,7 +26,7 @@ export function isGutter(before: Fragment, after: Fragment, near: SpanGrid<Fragm
       const onTheRight = other.left - from > to - other.right
       if (onTheRight) to = Math.min(to, other.left)
       else from = Math.max(from, other.right)
-      if (to - from < WIDEST_SPACE * em) break
+      if (to - from < narrowest) break
       if (onTheRight) edges.push(other.left)
     }
   }

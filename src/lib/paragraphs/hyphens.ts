@@ -1,24 +1,73 @@
-import type { Line } from './model'
+import { countSpelling, firstWord, isEnglishWord, lastWord, type PageSpelling } from './vocabulary'
 
-/** How a few pages spell their words away from line ends. */
-export interface Vocabulary {
-  /** In lower case. A compound is listed as each pair of its parts, and as "first-" and "-last". */
-  words: Set<string>
+const listOf = (words: string) => new Set(words.split(/\s+/))
+
+/** Words in their own right that are nevertheless written closed when they start another. */
+const CLOSED_PREFIXES =
+  listOf(`ant ante auto back bio can car com con counter data down electro extra fore geo
+  hydro hyper hypo infra inter intra iso macro mega meta micro mid mini mis mono nano neuro out over pan par para
+  per photo poly pre pro proto radio res retro sub super tele thermo trans tri ultra under uni`)
+/** Prefixes that papers mostly hyphenate, when the dictionary and the document do not know the word. */
+const OPEN_PREFIXES = listOf('anti cross half ill non post pseudo quasi self semi well')
+const SUFFIXES =
+  listOf(`able ably age ages ally ant ants ate ates ating ence ent ers est ful gen gram grams graph
+  graphs hood ible ice ide ides ily ine ing ings ion ions ism ist ity ive less let lets line lines logical ment
+  meter meters ness off one ones ous phase scope scopes set sets ship sis some ted ties tic tics tin ting ton tor
+  ward wards ware wise`)
+
+const isAcronym = (word: string) => /\p{Lu}.*\p{Lu}/u.test(word)
+
+/** Whether the hyphen between the end of one line and the start of the next belongs to the word. */
+export function keepsHyphen(lineEnd: string, nextLine: string, pages: PageSpelling[]): boolean {
+  const headAsSet = lastWord(lineEnd)
+  const tailAsSet = firstWord(nextLine)
+  // No typesetter leaves a single letter, or breaks next to a digit.
+  if (headAsSet.length < 2 || tailAsSet.length < 2) return true
+  const head = headAsSet.toLowerCase()
+  const tail = tailAsSet.toLowerCase()
+
+  const stem = tail.length > 5 ? tail.replace(/(?:e?s|ed|ing)$/, '') : tail
+  const hyphenated = countSpelling(pages, `${head}-${stem}`)
+  const closed = countSpelling(pages, head + stem)
+  if (hyphenated !== closed) return hyphenated > closed
+
+  const tailCapitalised = /^\p{Lu}/u.test(tailAsSet)
+  if (isAcronym(headAsSet) !== tailCapitalised) return true
+  if (isEnglishWord(head + tail)) return false
+  if (!hyphenates(pages)) return true
+
+  const standsAlone = (word: string) =>
+    countSpelling(
+      pages,
+      word,
+      (before, after) => before !== '-\n' && after !== '-\n' && !/^\p{L}/u.test(after),
+    ) > 0
+  const isWord = (word: string) =>
+    (word.length > 2 && isEnglishWord(word)) || (word.length > 3 && standsAlone(word))
+  if (
+    isInsideCompound(lineEnd, headAsSet, nextLine, tailAsSet) &&
+    [head, tail].every((word) => isWord(word) || LINKS.has(word))
+  )
+    return true
+  if (SUFFIXES.has(tail) || !isWord(tail)) return head === 'self' || head === 'non'
+  if (OPEN_PREFIXES.has(head)) return true
+  if (CLOSED_PREFIXES.has(head))
+    return countSpelling(pages, `${head}-`, (_before, after) => /^\p{L}/u.test(after)) > 1
+  return (
+    isWord(head) || (countSpelling(pages, tail, (before) => /\p{L}-$/u.test(before)) > 0 && tail.length > 4)
+  )
 }
 
-const WORD = /[\p{L}\p{M}]+(?:-[\p{L}\p{M}]+)*/gu
+const LINKS = listOf('of to by in on as at up')
 
-export function readVocabulary(lines: Line[]): Vocabulary {
-  const words = new Set<string>()
-  const text = lines.map((line) => line.text).join('\n')
-  for (const word of text.toLowerCase().match(WORD) ?? []) words.add(word)
-  return { words }
+/** "state-of-" or "the-art": a word with other hyphens is usually broken at one of them. */
+function isInsideCompound(lineEnd: string, head: string, nextLine: string, tail: string): boolean {
+  return lineEnd[lineEnd.length - head.length - 1] === '-' || nextLine[tail.length] === '-'
 }
 
-export function keepsHyphen(before: string, after: string, pages: Vocabulary[]): boolean {
-  const head = /[\p{L}\p{M}]*$/u.exec(before.slice(-40))![0]
-  const tail = /^[\p{L}\p{M}]*/u.exec(after)![0]
-  const seen = (word: string) => pages.some((page) => page.words.has(word.toLowerCase()))
-  if (head.length < 2 || tail.length < 2 || seen(`${head}-${tail}`)) return true
-  return /^\p{Lu}/u.test(tail) && /\p{Ll}/u.test(head + tail)
+/** Word processors and many journals never break words, so every hyphen that they print is the author's. */
+function hyphenates(pages: PageSpelling[]): boolean {
+  const lines = pages.reduce((sum, page) => sum + page.lineCount, 0)
+  const broken = pages.reduce((sum, page) => sum + page.brokenWords, 0)
+  return lines < 60 || broken > 1 + 0.005 * lines
 }

@@ -1,57 +1,39 @@
+import { withAccentsAttached } from './accents'
 import { type Run, widthOf } from './model'
+import { levelOf, spellStretches, type Stretch } from './scripts'
 import { splitWhere } from './statistics'
 import { UNSPACED_SCRIPT } from './wording'
 
 /** Kerning and italic correction stay below this many ems; the tightest word space is above it. */
 const NARROWEST_SPACE = 0.13
 
-const pairs = (from: string, to: string) =>
-  new Map([...from].map((character, index) => [character, to[index]!]))
-const RAISED = pairs('0123456789+-−–(),', '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁽⁾,')
-const LOWERED = pairs('0123456789+-−–()', '₀₁₂₃₄₅₆₇₈₉₊₋₋₋₍₎')
-const COMBINING = pairs(
-  '´`¨ˆ^˜~¯ˉ˘˙˚˝ˇ¸˛',
-  '\u0301\u0300\u0308\u0302\u0302\u0303\u0303\u0304\u0304\u0306\u0307\u030A\u030B\u030C\u0327\u0328',
-)
-/** Signs that are raised by nature and need no marking. */
-const RAISED_SIGNS = /^[*∗†‡§¶′″'’°◦®™©,]+$/
-
-type Level = 'base' | 'raised' | 'lowered'
-
 /** The text of a line's runs, given from left to right. */
 export function spellLine(runs: Run[], baseline: number, size: number): string {
   if (runs.length === 1) return runs[0]!.text
-  const ordered = inLogicalOrder(withAccentsAttached(runs))
-  let text = ''
-  let script = ''
-  let level: Level = 'base'
+  const stretches: Stretch[] = []
   let previous: Run | undefined
-  let localBaseline = baseline
+  let localBaseline =
+    Math.abs(runs[0]!.baseline - baseline) < 0.6 * size &&
+    runs[0]!.size > 0.9 * size &&
+    runs[0]!.text.length > 2
+      ? runs[0]!.baseline
+      : baseline
   let reach = -Infinity
-  for (const run of ordered) {
-    const runLevel = levelOf(run, localBaseline, size)
+  for (const run of inLogicalOrder(withAccentsAttached(runs))) {
+    const level = levelOf(run, localBaseline, size)
     // Following the baseline along the line keeps a crooked scan from reading as scripts.
-    if (runLevel === 'base' && Math.abs(run.baseline - localBaseline) < 0.15 * size)
+    if (level === 'base' && run.size > 0.9 * size && Math.abs(run.baseline - localBaseline) < 0.2 * size)
       localBaseline = run.baseline
-    const space = previous && isSpaced(previous, run, reach, size) ? ' ' : ''
-    if (runLevel !== level) {
-      text += marked(script, level) + space
-      script = ''
-      level = runLevel
-    } else if (level === 'base') text += space
-    else script += space
-    if (level === 'base') text += run.text
-    else script += run.text
+    const spaceBefore = previous !== undefined && isSpaced(previous, run, reach, size)
+    const stretch = stretches[stretches.length - 1]
+    if (stretch?.level === level) {
+      stretch.text += spaceBefore ? ` ${run.text}` : run.text
+      stretch.right = Math.max(stretch.right, run.right)
+    } else stretches.push({ level, text: run.text, spaceBefore, left: run.left, right: run.right })
     reach = run.rightToLeft ? run.right : Math.max(reach, run.right)
     previous = run
   }
-  return text + marked(script, level)
-}
-
-function levelOf(run: Run, baseline: number, size: number): Level {
-  if (run.size > 0.9 * size) return 'base'
-  const rise = (baseline - run.baseline) / size
-  return rise > 0.18 ? 'raised' : rise < -0.08 ? 'lowered' : 'base'
+  return spellStretches(stretches, size)
 }
 
 function isSpaced(previous: Run, run: Run, reach: number, size: number): boolean {
@@ -59,49 +41,13 @@ function isSpaced(previous: Run, run: Run, reach: number, size: number): boolean
   const gap = (backwards ? previous.left - run.right : run.left - reach) / size
   if (gap < 0.9 && UNSPACED_SCRIPT.test(previous.text.slice(-1)) && UNSPACED_SCRIPT.test(run.text[0]!))
     return false
-  return gap > NARROWEST_SPACE || (run.afterSpace && run.order === previous.order + 1 && gap > -0.2)
+  // pdf.js also takes the italic correction after a symbol for a space.
+  if (previous.text.length === 1 && gap < 0.2 && /^[(),.]/.test(run.text)) return false
+  return (
+    gap > NARROWEST_SPACE ||
+    (run.afterSpace && run.order === previous.order + 1 && gap > -0.2 && previous.size > 0.9 * size)
+  )
 }
-
-/** Unicode's raised and lowered figures where they exist, and TeX's notation otherwise. */
-function marked(script: string, level: Level): string {
-  if (script === '' || (level === 'raised' && RAISED_SIGNS.test(script))) return script.replace('◦', '°')
-  const forms = level === 'raised' ? RAISED : LOWERED
-  const characters = [...script.replaceAll(' ', '')]
-  if (characters.every((character) => forms.has(character))) {
-    return characters.map((character) => forms.get(character)).join('')
-  }
-  return (level === 'raised' ? '^' : '_') + (characters.length === 1 ? script : `{${script}}`)
-}
-
-/** TeX draws an accent as a character of its own, then steps back to draw the letter under it. */
-function withAccentsAttached(runs: Run[]): Run[] {
-  const attached: Run[] = []
-  for (let run of runs) {
-    const previous = attached[attached.length - 1]
-    if (previous && run.left < previous.right - 0.15 * run.size) {
-      const accentBefore = COMBINING.get(previous.text.slice(-1))
-      const accentAfter = COMBINING.get(run.text[0]!)
-      if (accentBefore && /^\p{L}/u.test(run.text)) {
-        const [letter = ''] = run.text
-        const text =
-          previous.text.slice(0, -1) + accented(letter, accentBefore) + run.text.slice(letter.length)
-        const { left, afterSpace } = previous
-        attached.pop()
-        run = { ...run, text, left: Math.min(left, run.left), afterSpace }
-      } else if (accentAfter && /\p{L}$/u.test(previous.text.slice(-1))) {
-        const text =
-          previous.text.slice(0, -1) + accented(previous.text.slice(-1), accentAfter) + run.text.slice(1)
-        attached.pop()
-        run = { ...previous, text, right: Math.max(previous.right, run.right) }
-      }
-    }
-    attached.push(run)
-  }
-  return attached
-}
-
-const accented = (letter: string, accent: string) =>
-  ((letter === 'ı' ? 'i' : letter === 'ȷ' ? 'j' : letter) + accent).normalize('NFC')
 
 /** pdf.js orders the characters within a run. Runs of a right-to-left line go backwards, but Latin phrases do not. */
 function inLogicalOrder(runs: Run[]): Run[] {

@@ -10,12 +10,14 @@ import { isMarker, isWordy } from './wording'
 const WIDEST_STRETCH = 6
 const WIDEST_STRETCH_OUT_OF_TURN = 1.5
 const NARROWEST_COLUMN = 10
+/** Parts count as drawn in turn if no more than an accent or a script comes between them. */
+const FEW_RUNS = 2
 const ASCENT = 0.8
 const DESCENT = 0.22
 
 /** Groups runs into lines by position, whatever the order in which they are drawn. No line crosses a gutter. */
 export function findLines(runs: Run[]): Line[] {
-  const fragments = chainRuns(runs).sort((a, b) => a.left - b.left)
+  const fragments = withoutCovered(chainRuns(runs)).sort((a, b) => a.left - b.left)
   const near = createSpanGrid(fragments)
   const taken = new Set<Fragment>()
   const lines: Line[] = []
@@ -32,6 +34,13 @@ export function findLines(runs: Run[]): Line[] {
     lines.push(lineOf(row.length === 1 ? start.runs : row.flatMap((fragment) => fragment.runs)))
   }
   return lines
+}
+
+/** Of words that start at the same spot, only those drawn last can be read: the rest are hidden or a shadow. */
+function withoutCovered(fragments: Fragment[]): Fragment[] {
+  const spotOf = ({ left, baseline, runs }: Fragment) =>
+    runs[0]!.text.length > 2 ? Math.round(left * 2) * 1e6 + Math.round(baseline * 2) : -1e12 - runs[0]!.order
+  return [...new Map(fragments.map((fragment) => [spotOf(fragment), fragment])).values()]
 }
 
 /** The line's right end after `next` joins it. A script or an operator does not move the baseline. */
@@ -62,16 +71,17 @@ function nextInRow(end: Fragment, near: SpanGrid<Fragment>, taken: Set<Fragment>
 function sameLine(end: Fragment, next: Fragment, atStart: boolean, near: SpanGrid<Fragment>): boolean {
   const em = Math.max(end.size, next.size)
   const gap = (next.left - end.right) / em
-  if (gap <= WIDEST_SPACE) return true
-  const inTurn = Math.abs(next.runs[0]!.order - end.runs[end.runs.length - 1]!.order) === 1
+  const apart = Math.abs(next.runs[0]!.order - end.runs[end.runs.length - 1]!.order)
+  if (gap <= (apart <= FEW_RUNS ? WIDEST_SPACE : 0.25)) return true
+  const level = Math.abs(next.baseline - end.baseline) < 0.15 * em
+  const alike = Math.abs(next.size - end.size) < 0.15 * em
   if (atStart && gap < 3.5 && end.runs.length <= 3 && isMarker(end.runs.map((run) => run.text).join(''))) {
-    if (inTurn || Math.abs(next.baseline - end.baseline) < 0.1 * em) return true
+    if (apart === 1 || (level && alike && gap < 1.6 && !end.runs[0]!.text.startsWith('('))) return true
   }
-  if (
-    !inTurn &&
-    (gap > WIDEST_STRETCH_OUT_OF_TURN || widthOf(next) + widthOf(end) > 2 * NARROWEST_COLUMN * em)
-  ) {
-    return false
+  if (apart > FEW_RUNS) {
+    if (!level || !alike || gap > WIDEST_STRETCH_OUT_OF_TURN) return false
+    if (gap > WIDEST_SPACE && Math.max(widthOf(next), widthOf(end)) > 1.5 * NARROWEST_COLUMN * em)
+      return false
   }
   return !isGutter(end, next, near)
 }

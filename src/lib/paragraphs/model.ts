@@ -51,6 +51,8 @@ export interface Margins {
   left: number
   right: number
   justified: boolean
+  /** No column holds the line, so these are only its own edges. */
+  assumed?: boolean
 }
 
 /** Lines that stand directly under one another. */

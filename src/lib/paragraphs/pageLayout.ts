@@ -1,14 +1,16 @@
 import { splitStack } from './breaks'
+import { gatherCaptions } from './captions'
 import { attachEquations } from './equations'
 import type { Frame } from './frame'
 import { findFurniture } from './furniture'
-import { type Block, type Line, type Margins, sameSize, widthOf } from './model'
+import { type Block, type Line, type Margins, sameSize } from './model'
 import type { Layer, PageLines } from './pageLines'
 import { inReadingOrder } from './readingOrder'
-import { blockOf, roleOf, type Surroundings } from './roles'
+import { blockOf } from './block'
+import { roleOf, type Surroundings } from './roles'
 import { createSpanGrid } from './spanGrid'
-import { columnsOf, findStacks } from './stacks'
-import { heaviest } from './statistics'
+import { columnsOf, findStacks, marginsOfParagraph } from './stacks'
+
 import { measureTypeStyle, type TypeStyle } from './typeStyle'
 
 export interface PlacedBlock {
@@ -21,6 +23,7 @@ export interface PageLayout {
   /** In reading order. */
   blocks: PlacedBlock[]
   style: TypeStyle
+  fonts: Set<string>
   /** The length of the page's diagonal, to compare type on pages of different sizes. */
   scale: number
 }
@@ -30,7 +33,7 @@ export function layOutPage(page: number, own: PageLines, neighbours: PageLines[]
   const scaleOf = ({ width, height }: PageLines) => Math.hypot(width, height)
   const alike = neighbours.filter((other) => sameSize(scaleOf(other), scaleOf(own)))
   const mainChains = (lines: PageLines) => lines.layers[0]?.chains ?? []
-  const style = measureTypeStyle([own, ...alike].flatMap(mainChains))
+  const style = measureTypeStyle(mainChains(own), alike.flatMap(mainChains))
   const furniture = findFurniture(own, alike, style.bodySize)
   let columns: Margins[] | undefined
   const columnsElsewhere = () => (columns ??= alike.flatMap((other) => columnsOf(mainChains(other))))
@@ -43,7 +46,8 @@ export function layOutPage(page: number, own: PageLines, neighbours: PageLines[]
       frame: layer.frame,
     }))
   })
-  return { page, blocks, style, scale: scaleOf(own) }
+  const fonts = new Set(own.layers[0]?.lines.map((line) => line.font))
+  return { page, blocks, style, fonts, scale: scaleOf(own) }
 }
 
 function findBlocks(
@@ -58,11 +62,7 @@ function findBlocks(
   const near = createSpanGrid(lines)
   const surroundings: Surroundings = {
     style,
-    bodyFont: heaviest(
-      lines.filter((line) => sameSize(line.size, style.bodySize)),
-      (line) => line.font,
-      widthOf,
-    ),
+
     sharesRow: (line, { left, right }) => {
       const { baseline, size } = line
       const from = Math.max(left + size, line.left - 30 * size)
@@ -71,8 +71,10 @@ function findBlocks(
     },
   }
   const blocks = findStacks(chains, style, columnsElsewhere).flatMap((stack) =>
-    splitStack(stack, style).map((paragraph) => blockOf(paragraph, stack.margins, 'prose')),
+    splitStack(stack, style).map((paragraph) =>
+      blockOf(paragraph, marginsOfParagraph(paragraph, stack.margins), 'prose'),
+    ),
   )
   for (const block of blocks) block.role = roleOf(block, surroundings)
-  return attachEquations(inReadingOrder(blocks))
+  return attachEquations(gatherCaptions(inReadingOrder(blocks)))
 }

@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache'
-import { readVocabulary, type Vocabulary } from './hyphens'
 import { layOutPage, type PageLayout } from './pageLayout'
 import { type PageLines, readLines } from './pageLines'
 import type { PageContent } from './runs'
+import { type PageSpelling, readSpelling } from './vocabulary'
 
 export interface PageSource {
   pageCount: number
@@ -18,7 +18,7 @@ const NEIGHBOURS = [-2, 2, -1, 1]
 export function createPageStore({ pageCount, read }: PageSource) {
   const lines = new LRUCache<number, Promise<PageLines>>({ max: PAGES_KEPT })
   const layouts = new LRUCache<number, Promise<PageLayout>>({ max: PAGES_KEPT })
-  const vocabularies = new WeakMap<PageLines, Vocabulary>()
+  const spellings = new WeakMap<PageLines, PageSpelling>()
   let failed = false
 
   function remembered<Value extends object>(
@@ -56,13 +56,13 @@ export function createPageStore({ pageCount, read }: PageSource) {
     layoutIfReadable: async (page: number) => (exists(page) ? orNothing(layout(page)) : undefined),
 
     /** The spellings on a page and its neighbours, gathered only if they are asked for. */
-    async vocabularyAround(page: number): Promise<() => Vocabulary[]> {
+    async spellingAround(page: number): Promise<() => PageSpelling[]> {
       const pages = await readable([page, ...around(page)])
       return () =>
         pages.map((each) => {
-          const vocabulary = vocabularies.get(each) ?? readVocabulary(each.layers[0]?.lines ?? [])
-          vocabularies.set(each, vocabulary)
-          return vocabulary
+          const spelling = spellings.get(each) ?? readSpelling(each.layers[0]?.lines ?? [])
+          spellings.set(each, spelling)
+          return spelling
         })
     },
 

@@ -1,70 +1,48 @@
-import { type Block, boxAround, type Line, type Margins, type Role, sameSize, widthOf } from './model'
-import { countOf, heaviest } from './statistics'
+import { startsCaption } from './captions'
+import { type Block, type Line, type Margins, type Role, sameSize, widthOf } from './model'
+import { countOf } from './statistics'
 import type { TypeStyle } from './typeStyle'
-import {
-  captionLabel,
-  endsClause,
-  startsInLowerCase,
-  startsListItem,
-  startsWithSectionNumber,
-} from './wording'
-
-export function blockOf(lines: Line[], margins: Margins, role: Role): Block {
-  const { left, right, top, bottom } = boxAround(lines)
-  return {
-    left,
-    right,
-    top,
-    bottom,
-    role,
-    lines,
-    first: lines[0]!,
-    last: lines[lines.length - 1]!,
-    size: heaviest(lines, (line) => line.size, widthOf)!,
-    font: heaviest(lines, (line) => line.font, widthOf)!,
-    margins,
-  }
-}
+import { endsClause, startsInLowerCase, startsListItem, startsWithSectionNumber } from './wording'
 
 export interface Surroundings {
   style: TypeStyle
-  bodyFont: string | undefined
   /** Whether other text stands beside the line within its column, as in a table. */
   sharesRow(line: Line, margins: Margins): boolean
 }
 
-export function roleOf(block: Block, { style, bodyFont, sharesRow }: Surroundings): Role {
+export function roleOf(block: Block, { style, sharesRow }: Surroundings): Role {
   const { lines, first, last, margins, size } = block
-  if (isCaption(first, lines.length)) return 'caption'
-  const tabular = (line: Line) => line.widestGap > 2.5 || sharesRow(line, margins)
+  if (startsCaption(first, lines.length)) return 'caption'
   const fills = widthOf(block) > 0.85 * widthOf(margins) && widthOf(block) > 9 * size
-  if (!fills && countOf(lines, tabular) > lines.length / 2) return 'label'
-  if (lines.length <= 3 && first.wordy && !startsInLowerCase(first.text)) {
-    const ownFont = !lines.some((line) => line.fonts.includes(bodyFont ?? '') && line.font === bodyFont)
-    const larger = size > style.bodySize && !sameSize(size, style.bodySize)
-    const titled = startsWithSectionNumber(first.text) || !/\p{Ll}/u.test(first.text)
-    const unpunctuated = !endsClause(last.text) && !/[,;-]$/.test(last.text)
-    const open = last.right < margins.right - size
-    if (
-      size > 0.75 * style.bodySize &&
-      (larger ? unpunctuated || lines.length === 1 : open && (ownFont || titled) && unpunctuated)
-    ) {
-      return 'heading'
-    }
-  }
+  const tabular = (line: Line) =>
+    fills
+      ? line.widestGap > 2.5 && (!line.wordy || lines.length === 1)
+      : line.widestGap > 2.5 || sharesRow(line, margins)
+  if (countOf(lines, tabular) > lines.length / 2) return 'label'
+  if (isHeading(block, style)) return 'heading'
   if (startsListItem(first.text) && (lines.length === 1 || lines[1]!.left > first.left + 0.3 * size))
     return 'item'
-  if (fills && lines.some((line) => line.wordy)) return 'prose'
+  if (margins.assumed) return 'label'
+  const wordy = lines.some((line) => line.wordy)
+  if (fills && (wordy || lines.length > 1)) return 'prose'
   const inset = (block.left - margins.left) / size
-  if (inset > 4.5 || widthOf(margins) < 9 * size) return 'label'
-  return lines.some((line) => line.wordy) || (inset < 0.3 && endsClause(last.text)) ? 'prose' : 'label'
+  if (widthOf(margins) < 9 * size) return 'label'
+  if (wordy && lines.length > 1 && widthOf(block) > 0.6 * widthOf(margins)) return 'prose'
+  if (endsClause(last.text)) return inset < (wordy ? 4.5 : 0.3) ? 'prose' : 'label'
+  return wordy && inset < 0.3 ? 'prose' : 'label'
 }
 
-/** "Figure 2 shows" starts a sentence; a caption sets its label off by punctuation, font or a capital. */
-function isCaption(first: Line, lineCount: number): boolean {
-  const label = captionLabel(first.text)
-  if (!label || !/^\P{Ll}/u.test(label)) return false
-  const rest = first.text.slice(label.length)
-  if (rest === '.') return lineCount > 1
-  return /^(?:$|\s?[.:|—–]|\s-\s|\s\(?[\p{Lu}\p{Lo}](?!\)?\s\p{Ll}+s\s))/u.test(rest)
+function isHeading({ lines, first, last, margins, size }: Block, style: TypeStyle): boolean {
+  if (lines.length > 3 || !first.wordy || startsInLowerCase(first.text) || size < 0.75 * style.bodySize)
+    return false
+  const numbered = startsWithSectionNumber(first.text)
+  const stopsShort = last.right < margins.right - 0.5 * size
+  const punctuated = endsClause(last.text) || /[,;-]$/.test(last.text)
+  if (size > style.bodySize && !sameSize(size, style.bodySize))
+    return punctuated ? lines.length === 1 : stopsShort || numbered || lines.length === 1
+  const ownFont = lines.every((line) => line.font !== style.bodyFont)
+  const capitals = !/\p{Ll}/u.test(first.text)
+  if (punctuated)
+    return ownFont && lines.length === 1 && (last.text.endsWith('?') || (numbered && stopsShort))
+  return ownFont || capitals ? stopsShort || numbered : numbered && stopsShort && !startsListItem(first.text)
 }

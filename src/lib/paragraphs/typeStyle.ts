@@ -1,11 +1,12 @@
 import { type Line, sameSize, widthOf } from './model'
 import type { Chain } from './stacks'
-import { commonest, heaviest } from './statistics'
+import { commonest, countOf, heaviest } from './statistics'
 import { endsSentence } from './wording'
 
 /** The habits of the document's typesetting, measured on a few neighbouring pages. */
 export interface TypeStyle {
   bodySize: number
+  bodyFont: string | undefined
   /** The usual distance between baselines in type of this size. */
   pitchOf(size: number): number
   /** Whether paragraphs in type of this size start with an indent. */
@@ -14,7 +15,8 @@ export interface TypeStyle {
 
 const USUAL_PITCH_EMS = 1.2
 
-export function measureTypeStyle(chains: Chain[]): TypeStyle {
+export function measureTypeStyle(own: Chain[], neighbouring: Chain[]): TypeStyle {
+  const chains = [...own, ...neighbouring]
   const pairs: [Line, Line][] = []
   for (const chain of chains) {
     for (let index = 1; index < chain.length; index++) {
@@ -25,7 +27,14 @@ export function measureTypeStyle(chains: Chain[]): TypeStyle {
     }
   }
   const sample = pairs.length > 0 ? pairs.map(([above]) => above) : chains.map((chain) => chain[0]!)
-  const bodySize = heaviest(sample, (line) => line.size, widthOf) ?? 10
+  const bodySize = bodySizeOf(sample)
+  // Some files embed their fonts anew for each page, so only a font that this page uses will do.
+  const ownFonts = new Set(own.flatMap((chain) => chain.map((line) => line.font)))
+  const bodyFont = heaviest(
+    sample.filter((line) => sameSize(line.size, bodySize) && ownFonts.has(line.font)),
+    (line) => line.font,
+    widthOf,
+  )
 
   const habits = new Map<number, { pitch: number; indents: boolean }>()
   const habitsOf = (size: number) => {
@@ -39,7 +48,22 @@ export function measureTypeStyle(chains: Chain[]): TypeStyle {
     }
     return found
   }
-  return { bodySize, pitchOf: (size) => habitsOf(size).pitch, indents: (size) => habitsOf(size).indents }
+  return {
+    bodySize,
+    bodyFont,
+    pitchOf: (size) => habitsOf(size).pitch,
+    indents: (size) => habitsOf(size).indents,
+  }
+}
+
+/** The commonest size, unless that is the small print of references or tables beside a fair amount of larger text. */
+function bodySizeOf(lines: Line[]): number {
+  const sizeOf = (line: Line) => line.size
+  const commonSize = heaviest(lines, sizeOf, widthOf) ?? 10
+  const larger = lines.filter((line) => line.size > 1.04 * commonSize && line.size < 1.5 * commonSize)
+  const largerSize = heaviest(larger, sizeOf, widthOf)
+  const count = countOf(larger, (line) => line.size === largerSize)
+  return largerSize && count >= Math.max(20, 0.1 * lines.length) ? largerSize : commonSize
 }
 
 function usualPitch(pairs: [Line, Line][], size: number): number {
