@@ -2,6 +2,8 @@
 export const counted = (count: number, noun: string) =>
   `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`
 
+export const megabytes = (bytes: number) => `${Math.ceil(bytes / 1e6).toLocaleString('en-US')} MB`
+
 export const collapseSpaces = (text: string) => text.replace(/\s+/g, ' ').trim()
 
 /** For matching typed text regardless of case and accents. */

@@ -10,7 +10,7 @@ interface Props<Value extends string> {
   kind: 'tab' | 'radio'
   options: readonly { value: Value; label: string }[]
   value: Value | null
-  onChange(value: Value): void
+  onChange(value: NoInfer<Value>): void
 }
 
 export function Chips<Value extends string>({ label, kind, options, value, onChange }: Props<Value>) {

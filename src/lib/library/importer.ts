@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla'
 import { Mutex } from 'async-mutex'
 import type { FileStore, IncomingFile } from '../storage/fileStore'
 import { PdfError, type PdfEngine } from '../viewer/pdfEngine'
-import { counted } from '../wording'
+import { counted, megabytes } from '../wording'
 import { coverPath, pdfPath, type LibraryDocument } from './document'
 import type { Library } from './library'
 import { authorsFrom, titleFor } from './metadata'
@@ -30,7 +30,6 @@ export interface ImporterParts extends UnlockParts {
 }
 
 const unreadable = (cause: string) => new PdfError('unreadable', `Couldn't read this PDF. ${cause}`)
-const megabytes = (bytes: number) => `${Math.ceil(bytes / 1e6).toLocaleString('en-US')} MB`
 
 export function createImporter(parts: ImporterParts) {
   const { library, files, engine } = parts
