@@ -1,0 +1,5 @@
+export { GERMAN, usualAnswer } from './answers'
+export { FAILURE_NAMES, type FailureName } from './failures'
+export { startProviderStandIn, type ProviderStandIn } from './server'
+export { AZURE_SETTINGS, standInModel } from './standInModel'
+export type { RecordedRequest, Reply } from './types'
