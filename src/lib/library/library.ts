@@ -58,10 +58,6 @@ export function createLibrary({ records, files, secrets, locks }: LibraryParts) 
     await files.remove(pdfPath(id))
   }
 
-  async function removeIfOrphaned(id: string) {
-    if (!(await table.get(id)) && !(await records.hasKeptAside(KIND, id))) await removeBelongings(id)
-  }
-
   table.onChangeElsewhere(async (id) => publish(id, await table.get(id)))
 
   return {
@@ -102,7 +98,9 @@ export function createLibrary({ records, files, secrets, locks }: LibraryParts) 
     async sweep() {
       const ids = new Set([...(await files.list(PDF_FOLDER)).map(idOfPdfPath), ...(await records.owners())])
       for (const id of ids) {
-        if (!find(id) && !(await locks.isHeld(arrivalLock(id)))) await removeIfOrphaned(id)
+        const isKept =
+          find(id) || (await locks.isHeld(arrivalLock(id))) || (await records.hasTraceOf(KIND, id))
+        if (!isKept) await removeBelongings(id)
       }
     },
   }

@@ -1,9 +1,10 @@
 import type { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
+import { isStorageFull } from '../errors'
 import type { KeyValueStore } from './keyValueStore'
 import type { Locks } from './locks'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 const FORMAT_KEY = 'format'
 const ASIDE = 'damaged/'
 const OWNED = 'document.'
@@ -82,16 +83,31 @@ export function createRecords(store: KeyValueStore, locks: Locks) {
       return null
     }
 
+    /** With storage full, a damaged record cannot be moved. It then stays where it is, and blocks only writes to it. */
+    const get = (id: string) =>
+      locked(id, (key) =>
+        read(key).catch((error: unknown) => {
+          if (isStorageFull(error)) return null
+          throw error
+        }),
+      )
+
+    const update: Table<T>['update'] = (id, change) =>
+      locked(id, async (key) => {
+        const next = change(await read(key))
+        if (next !== null) await store.set(key, JSON.stringify(next))
+        return next
+      })
+
     return {
-      get: (id) => locked(id, read),
+      get,
       async all(idPrefix = '') {
         await open()
         const values: T[] = []
         for (const [key, text] of await store.entries(prefix + idPrefix)) {
           const parsed = parse(text)
           if (parsed.success) values.push(parsed.data)
-          // With storage full the damaged record stays where it is, and the rest must still open.
-          else await locked(key.slice(prefix.length), read).catch(() => null)
+          else await get(key.slice(prefix.length))
         }
         return values
       },
@@ -99,13 +115,8 @@ export function createRecords(store: KeyValueStore, locks: Locks) {
         await open()
         return (await store.keys(prefix + idPrefix)).map((key) => key.slice(prefix.length))
       },
-      put: (id, value) => locked(id, (key) => store.set(key, JSON.stringify(value))),
-      update: (id, change) =>
-        locked(id, async (key) => {
-          const next = change(await read(key))
-          if (next !== null) await store.set(key, JSON.stringify(next))
-          return next
-        }),
+      put: async (id, value) => void (await update(id, () => value)),
+      update,
       async remove(...ids) {
         await Promise.all(ids.map((id) => locked(id, (key) => store.remove([key]))))
       },
@@ -116,15 +127,17 @@ export function createRecords(store: KeyValueStore, locks: Locks) {
 
   return {
     state,
-    open,
     table,
     /** A table whose ids are `documentId` or `documentId/…`. Its records go when their document does. */
     documentTable: <T>(kind: string, schema: z.ZodType<T>) => table(OWNED + kind, schema),
     /** The ids of the documents that own records in any document table. */
     owners: async () => (await store.keys(OWNED)).map(ownerOf),
     async removeOwnedBy(documentId: string) {
+      await open()
       await store.remove((await store.keys(OWNED)).filter((key) => ownerOf(key) === documentId))
     },
-    hasKeptAside: async (kind: string, id: string) => (await store.keys(`${ASIDE}${kind}/${id}/`)).length > 0,
+    /** Whether anything is stored under the id: sound, damaged or kept aside. */
+    hasTraceOf: async (kind: string, id: string) =>
+      (await store.get(`${kind}/${id}`)) !== null || (await store.keys(`${ASIDE}${kind}/${id}/`)).length > 0,
   }
 }

@@ -1,0 +1,62 @@
+import { expect, test, vi } from 'vitest'
+import { emptyStorage, PASSWORD, startApp } from './library.test-support'
+import { sourceOfDocument } from './unlock'
+
+test.each([
+  ['', 0, "Couldn't read this PDF. The file is empty."],
+  ['<html>', 6, "Couldn't read this PDF. The file holds something else."],
+  ['%PDF- damaged', 13, "Couldn't read this PDF. The file is damaged or incomplete."],
+  ['%PDF- locked 10001', 18, 'This PDF has 10,001 pages. The limit is 10,000 pages.'],
+  ['%PDF-', 300e6, 'This PDF is 300 MB. The limit is 200 MB.'],
+])('%j is refused with its cause and leaves nothing behind', async (text, size, message) => {
+  const storage = emptyStorage()
+  const app = await startApp(storage)
+  await expect(app.importText(text, size)).rejects.toThrow(message)
+  expect(storage).toEqual(emptyStorage())
+})
+
+test('other bytes may come before the header', async () => {
+  const app = await startApp(emptyStorage())
+  expect(await app.importText('\r\n\r\n%PDF- 3')).toMatchObject({ title: 'paper', pageCount: 3 })
+})
+
+test.each([
+  ['openExisting', 1, true],
+  ['keepBoth', 2, false],
+  [null, 1, false],
+] as const)('answering %s to a duplicate leaves %i', async (choice, count, opensFirst) => {
+  const storage = emptyStorage()
+  const app = await startApp(storage, { askAboutDuplicate: async () => choice })
+  const [first, second] = await Promise.all([app.importText('%PDF- 1'), app.importText('%PDF- 1')])
+  expect(app.documents()).toHaveLength(count)
+  expect(storage.files.size).toBe(2 * count)
+  expect(second === first).toBe(opensFirst)
+})
+
+test('a file of the same size with other content is no duplicate', async () => {
+  const app = await startApp(emptyStorage(), { askAboutDuplicate: async () => null })
+  await app.importText('%PDF- 1')
+  await app.importText('%PDF- 2')
+  expect(app.documents()).toHaveLength(2)
+})
+
+test('a password is asked until it is right, then again only if the key store loses it', async () => {
+  const storage = emptyStorage()
+  const askPassword = vi.fn().mockResolvedValueOnce('wrong').mockResolvedValue(PASSWORD)
+  const app = await startApp(storage, { askPassword })
+  const document = (await app.importText('%PDF- locked'))!
+  expect(await sourceOfDocument(app.parts, document)).toMatchObject({ password: PASSWORD })
+  expect(askPassword.mock.calls.map(([{ wasWrong }]) => wasWrong)).toEqual([false, true])
+  expect([...storage.records.values()].join()).not.toContain(PASSWORD)
+
+  storage.secrets.clear()
+  expect(await sourceOfDocument(app.parts, document)).toMatchObject({ password: PASSWORD })
+  expect(askPassword).toHaveBeenCalledTimes(3)
+})
+
+test('giving up on the password imports nothing', async () => {
+  const storage = emptyStorage()
+  const app = await startApp(storage, { askPassword: async () => null })
+  expect(await app.importText('%PDF- locked')).toBeNull()
+  expect(storage).toEqual(emptyStorage())
+})

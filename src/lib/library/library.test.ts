@@ -1,0 +1,107 @@
+import { describe, expect, test } from 'vitest'
+import { emptyStorage, startApp, type Storage } from './library.test-support'
+
+type App = Awaited<ReturnType<typeof startApp>>
+
+async function twoDocuments() {
+  const storage = emptyStorage()
+  const app = await startApp(storage)
+  for (const text of ['%PDF- locked', '%PDF- plain']) {
+    await app.notes.put(`${(await app.importText(text))!.id}/first`, 'a note')
+  }
+  return storage
+}
+
+/** What is stored, without the ids and times that differ from run to run. */
+const shape = (storage: Storage) =>
+  Object.values(storage).map((store) =>
+    [...store].map((entry) => String(entry).replace(/id\d+|\d{4}-[\d\-T:.]+Z/g, '')).sort(),
+  )
+
+const OPERATIONS: Record<string, (app: App) => Promise<unknown>> = {
+  'an import': (app) => app.importText('%PDF- 7'),
+  'an import with a password': (app) => app.importText('%PDF- locked 7'),
+  'a rename': (app) => app.library.rename(app.documents()[0]!.id, 'Renamed'),
+  'a delete': (app) => app.library.remove(app.documents()[1]!.id),
+  'a delete with a password': (app) => app.library.remove(app.documents()[0]!.id),
+}
+
+describe.each(Object.entries(OPERATIONS))('%s', (_, operate) => {
+  async function outcomes() {
+    const storage = await twoDocuments()
+    const before = shape(storage)
+    let writes = 0
+    await operate(await startApp(storage, {}, () => void writes++))
+    expect(shape(storage)).not.toEqual(before)
+    return { before, after: shape(storage), writes }
+  }
+
+  test('is whole or undone when the app is killed at any step', async () => {
+    const { before, after, writes } = await outcomes()
+    for (let fatal = 0; fatal < writes; fatal++) {
+      const storage = await twoDocuments()
+      const death = Promise.withResolvers<void>()
+      let made = 0
+      const dieInTime = () => (made++ < fatal ? undefined : new Promise<void>(() => death.resolve()))
+      void operate(await startApp(storage, {}, dieInTime))
+      await death.promise
+      await startApp(storage)
+      expect([before, after]).toContainEqual(shape(storage))
+    }
+  })
+
+  test('is whole or undone, and says which, when storage fills at any step', async () => {
+    const { before, after, writes } = await outcomes()
+    for (let room = 0; room < writes; room++) {
+      const storage = await twoDocuments()
+      let made = 0
+      const app = await startApp(storage, {}, (method) => {
+        if (method !== 'remove' && made++ >= room) throw new Error('disk is full')
+      })
+      const succeeded = await operate(app).then(
+        () => true,
+        () => false,
+      )
+      expect(shape(storage)).toEqual(succeeded ? after : before)
+    }
+  })
+})
+
+test("deleting a document leaves its kept duplicate's belongings alone", async () => {
+  const storage = await twoDocuments()
+  const before = structuredClone(storage)
+  const app = await startApp(storage)
+  for (const text of ['%PDF- locked', '%PDF- plain']) {
+    const { id } = (await app.importText(text))!
+    await app.notes.put(id, 'a note on the duplicate')
+    await app.library.remove(id)
+  }
+  expect(structuredClone(storage)).toEqual(before)
+})
+
+test("a damaged record's file and belongings are not swept away", async () => {
+  const storage = await twoDocuments()
+  const [key] = [...storage.records.keys()].filter((name) => name.startsWith('documents/'))
+  storage.records.set(key!, '{"id":')
+  const [, files, secrets] = shape(storage)
+  await startApp(storage)
+  const app = await startApp(storage)
+  expect(app.documents()).toHaveLength(1)
+  expect(shape(storage).slice(1)).toEqual([files, secrets])
+  expect(await app.notes.all()).toHaveLength(2)
+})
+
+test('a sweep leaves an import that is under way alone', async () => {
+  const storage = emptyStorage()
+  const app: App = await startApp(storage, { askPassword: () => app.library.sweep().then(() => 'reader') })
+  const document = await app.importText('%PDF- locked')
+  expect([...storage.files.keys()]).toEqual([document!.fileUri])
+})
+
+test('saving a position cannot bring a deleted document back', async () => {
+  const app = await startApp(await twoDocuments())
+  const { id } = app.documents()[0]!
+  await Promise.all([app.library.remove(id), app.library.savePosition(id, { page: 2 })])
+  await app.library.load()
+  expect(app.library.find(id)).toBeUndefined()
+})
