@@ -1,4 +1,54 @@
-/** Mounted once above the navigator, so that the viewer inside it starts while the Library is showing. */
+import { StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { useIsWide } from '@/hooks/useIsWide'
+import { useKeepAwake } from '@/hooks/useKeepAwake'
+import { useReading } from '@/hooks/useReading'
+import { reader } from '@/services/reader'
+import { useColors } from '@/theme/useColors'
+import { Bar } from './Bar'
+import { FindBar } from './FindBar'
+import { OutlinePanel } from './OutlinePanel'
+import { PageArea } from './PageArea'
+import { ReaderInput } from './ReaderInput'
+import { BackButton, BottomTools, TopTools } from './Toolbar'
+import { unseen } from './unseen'
+
+/**
+ * Mounted once above the navigator, so that the viewer inside it starts while the Library is showing. The bars
+ * keep their room while no document is open, so the viewer already has its size when one is.
+ */
 export function ReaderLayer() {
-  return null
+  const colors = useColors()
+  const wide = useIsWide()
+  const focused = useStore(reader.state, (state) => state.focused)
+  const reading = useReading()
+  const id = reading?.document.id
+  useKeepAwake('reader', focused && reading !== null)
+
+  return (
+    <View
+      {...unseen(!focused)}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }, !focused && styles.away]}
+    >
+      <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+        {reading && <ReaderInput visit={reading.visit} focused={focused} />}
+        <Bar edge="top">{reading ? <TopTools key={id} {...reading} /> : focused && <BackButton />}</Bar>
+        <View role="main" style={styles.fill}>
+          {reading && <FindBar finder={reading.visit.finder} />}
+          <View style={styles.row}>
+            {reading && <OutlinePanel key={`outline ${id}`} visit={reading.visit} focused={focused} />}
+            <PageArea reading={reading} />
+          </View>
+        </View>
+        {!wide && <Bar edge="bottom">{reading && <BottomTools {...reading} />}</Bar>}
+      </SafeAreaView>
+    </View>
+  )
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row' },
+  away: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
+})

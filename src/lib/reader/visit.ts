@@ -36,6 +36,7 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
   const source = parts.sourceOf(document)
   // Two panels would leave too little of the page.
   const panels = createStore(() => ({ open: null as PanelName | null }))
+  const closePanel = () => panels.setState({ open: null })
 
   const saver = createPositionSaver(document.lastPage, (to) => library.savePosition(id, to), onError)
   const place = createPlace({
@@ -61,7 +62,11 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
   function listenTo(surface: Surface) {
     const on = <Name extends keyof SurfaceEvents>(name: Name, act: (event: SurfaceEvents[Name]) => void) =>
       surface.on(name, (event) => stage.shown() === surface && act(event))
-    return [on('moved', place.moved), on('jumped', ({ from }) => place.left(from)), on('linkPressed', followLink)]
+    return [
+      on('moved', place.moved),
+      on('jumped', ({ from }) => place.left(from)),
+      on('linkPressed', followLink),
+    ]
   }
 
   // Written once the page is up, so that storage does not compete with drawing it.
@@ -98,6 +103,7 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
   }
 
   return {
+    documentId: id,
     stage: stage.state,
     place,
     finder,
@@ -108,7 +114,14 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
       preferences.change({ readerMode }).catch(onError)
     },
     togglePanel: (name: PanelName) => panels.setState(({ open }) => ({ open: open === name ? null : name })),
-    closePanel: () => panels.setState({ open: null }),
+    closePanel,
+    /** Returns false if nothing was open. */
+    closeTopmost() {
+      if (finder.state.getState().open) finder.close()
+      else if (panels.getState().open) closePanel()
+      else return false
+      return true
+    },
     /** From pdf.js on both surfaces: the native view's own outline lacks the place on the page, and some pages. */
     async outline() {
       const unlocked = await source

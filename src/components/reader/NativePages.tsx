@@ -1,0 +1,70 @@
+import { memo, useEffect, useRef, useState } from 'react'
+import { StyleSheet, View, type LayoutRectangle } from 'react-native'
+import Pdf, { type PdfRef } from 'react-native-pdf'
+import { useStore } from 'zustand'
+import type { NativeDocument } from '@/lib/reader/nativeSurface'
+import { nativeSurface } from '@/services/reader'
+import { useColors } from '@/theme/useColors'
+
+const FIT = { continuous: 0, paged: 2 } as const
+const LARGEST_ZOOM = 5
+
+/**
+ * A mounted react-native-pdf view must never change. Any new prop reloads the file, on iOS at the page that it
+ * was opened on, and iOS also returns to that page when the view is resized. So it has a fixed size and no
+ * colour, and a new mode or size gets a new view, at the current page.
+ */
+export function NativePages() {
+  const { desk } = useColors()
+  const document = useStore(nativeSurface.state, (state) => state.document)
+  const [frame, setFrame] = useState<LayoutRectangle | null>(null)
+
+  return (
+    <View
+      testID="native-pages"
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+      style={[StyleSheet.absoluteFill, document ? { backgroundColor: desk } : styles.empty]}
+    >
+      {document && frame && (
+        <FixedView
+          key={[document.uri, document.mode, frame.width, frame.height].join()}
+          {...document}
+          width={frame.width}
+          height={frame.height}
+        />
+      )}
+    </View>
+  )
+}
+
+const FixedView = memo(function FixedView(props: NativeDocument & { width: number; height: number }) {
+  const { uri, password, mode, width, height } = props
+  const view = useRef<PdfRef>(null)
+  const [link] = useState(nativeSurface.connect)
+  useEffect(() => link.turnPagesWith((page) => view.current?.setPage(page)), [link])
+
+  return (
+    <Pdf
+      ref={view}
+      source={{ uri }}
+      password={password}
+      page={link.firstPage}
+      horizontal={mode === 'paged'}
+      enablePaging={mode === 'paged'}
+      fitPolicy={FIT[mode]}
+      maxScale={LARGEST_ZOOM}
+      enableDoubleTapZoom
+      renderActivityIndicator={() => <View />}
+      onLoadComplete={link.loaded}
+      onPageChanged={link.pageChanged}
+      onPressLink={link.linkPressed}
+      onError={link.failed}
+      style={[styles.clear, { width, height }]}
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  empty: { pointerEvents: 'none' },
+  clear: { backgroundColor: 'transparent' },
+})

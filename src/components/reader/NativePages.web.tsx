@@ -1,0 +1,2 @@
+/** react-native-pdf has no desktop build. */
+export const NativePages = () => null

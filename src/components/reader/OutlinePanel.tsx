@@ -1,0 +1,56 @@
+import { useStore } from 'zustand'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useIsWide } from '@/hooks/useIsWide'
+import { useOutline } from '@/hooks/useOutline'
+import type { Visit } from '@/lib/reader/visit'
+import type { ReadingPosition } from '@/lib/viewer/textSurface'
+import { Button } from '../ui/Button'
+import { EmptyState } from '../ui/EmptyState'
+import { Panel } from '../ui/Panel'
+import { Spinner } from '../ui/Spinner'
+import { OutlineTree } from './OutlineTree'
+
+export function OutlinePanel({ visit, focused }: { visit: Visit; focused: boolean }) {
+  const wide = useIsWide()
+  const visible = useStore(visit.panels, ({ open }) => open === 'outline') && focused
+  const { outline, retry } = useOutline(visit, visible)
+  const [closed, setClosed] = useState<ReadonlySet<string>>(new Set())
+
+  function toggleBranch(id: string) {
+    const next = new Set(closed)
+    if (!next.delete(id)) next.add(id)
+    setClosed(next)
+  }
+
+  function jumpTo(position: ReadingPosition) {
+    visit.place.jumpTo(position)
+    if (!wide) visit.closePanel()
+  }
+
+  return (
+    <Panel title="Outline" side="left" widest={320} visible={visible} onClose={visit.closePanel}>
+      {outline === null ? (
+        <View style={styles.centre}>
+          <Spinner label="Loading the outline" />
+        </View>
+      ) : 'failure' in outline ? (
+        <EmptyState icon="alert-circle-outline" title="Couldn't load the outline" message={outline.failure}>
+          <Button label="Retry" onPress={retry} />
+        </EmptyState>
+      ) : outline.entries.length === 0 ? (
+        <EmptyState icon="list-outline" title="This PDF has no outline" />
+      ) : (
+        <OutlineTree
+          entries={outline.entries}
+          closed={closed}
+          place={visit.place}
+          onToggle={toggleBranch}
+          onChoose={jumpTo}
+        />
+      )}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({ centre: { flex: 1, justifyContent: 'center' } })

@@ -1,0 +1,105 @@
+import { useMemo } from 'react'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStore } from 'zustand'
+import { currentRowId, outlineRows, type OutlineRow } from '@/lib/reader/outline'
+import type { Place } from '@/lib/reader/place'
+import type { OutlineEntry } from '@/lib/viewer/pdfEngine'
+import type { ReadingPosition } from '@/lib/viewer/textSurface'
+import { space, TOUCH_TARGET } from '@/theme/metrics'
+import { useColors } from '@/theme/useColors'
+import { Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+// Deeper entries line up with this depth, so that their titles keep some room.
+const DEEPEST_INDENT = 5
+
+interface Actions {
+  onToggle(id: string): void
+  onChoose(position: ReadingPosition): void
+}
+
+interface Props extends Actions {
+  entries: OutlineEntry[]
+  closed: ReadonlySet<string>
+  place: Place
+}
+
+export function OutlineTree({ entries, closed, place, ...actions }: Props) {
+  const rows = useMemo(() => outlineRows(entries, closed), [entries, closed])
+  const currentId = useStore(place.state, ({ position }) => currentRowId(rows, position))
+  const hasBranches = entries.some(({ children }) => children.length > 0)
+  return (
+    <FlatList
+      data={rows}
+      extraData={currentId}
+      initialNumToRender={30}
+      contentContainerStyle={{ paddingTop: space.xs, paddingBottom: useSafeAreaInsets().bottom + space.sm }}
+      renderItem={({ item }) => (
+        <Row row={item} isCurrent={item.id === currentId} hasGutter={hasBranches} {...actions} />
+      )}
+    />
+  )
+}
+
+interface RowProps extends Actions {
+  row: OutlineRow
+  isCurrent: boolean
+  hasGutter: boolean
+}
+
+function Row({ row, isCurrent, hasGutter, onToggle, onChoose }: RowProps) {
+  const colors = useColors()
+  const { id, depth, position, branch } = row
+  const title = row.title || 'Untitled'
+  const gutter = branch ? 0 : hasGutter ? TOUCH_TARGET : space.lg
+  const paddingLeft = gutter + Math.min(depth, DEEPEST_INDENT) * space.md
+
+  return (
+    <View style={[styles.row, { paddingLeft }, isCurrent && { backgroundColor: colors.accentTint }]}>
+      {branch && (
+        <Touchable
+          aria-label={`${branch === 'open' ? 'Collapse' : 'Expand'} ${title}`}
+          onPress={() => onToggle(id)}
+          style={styles.toggle}
+        >
+          <Icon name={branch === 'open' ? 'chevron-down' : 'chevron-forward'} size={16} color="muted" />
+        </Touchable>
+      )}
+      <Touchable
+        aria-label={title}
+        disabled={!position && !branch}
+        onPress={() => (position ? onChoose(position) : onToggle(id))}
+        style={styles.entry}
+      >
+        <Text
+          variant={depth === 0 ? 'button' : 'body'}
+          color={isCurrent ? 'onAccentTint' : 'text'}
+          numberOfLines={3}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <Text variant="caption" color={isCurrent ? 'onAccentTint' : 'muted'} style={styles.page}>
+          {position?.page}
+        </Text>
+      </Touchable>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  toggle: { alignItems: 'center', justifyContent: 'center' },
+  entry: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingRight: space.lg,
+  },
+  title: { flex: 1 },
+  page: { fontVariant: ['tabular-nums'] },
+})

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useStage, type Reading } from '@/hooks/useReading'
+import { reader } from '@/services/reader'
+import { useColors } from '@/theme/useColors'
+import { NativePages } from './NativePages'
+import { Opening, Unavailable } from './Notices'
+import { unseen } from './unseen'
+import { WayBack } from './WayBack'
+
+/** The two surfaces and what floats over them. The native one lies on top, so the viewer can draw unseen. */
+export function PageArea({ reading }: { reading: Reading | null }) {
+  const { desk } = useColors()
+  const stage = useStage(reading?.visit)
+  const documentId = useStore(reader.state, (state) => state.documentId)
+  const isOnText = stage?.status === 'showing' && stage.surface === 'text'
+
+  return (
+    <View style={[styles.area, { backgroundColor: desk }]}>
+      <View {...unseen(!isOnText)} style={StyleSheet.absoluteFill}></View>
+      <NativePages />
+      {reading && stage?.status === 'showing' && <WayBack place={reading.visit.place} />}
+      {stage?.status === 'opening' && <Opening />}
+      {documentId !== null && <Unavailable documentId={documentId} stage={stage} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ area: { flex: 1, overflow: 'hidden' } })

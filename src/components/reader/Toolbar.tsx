@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useIsWide } from '@/hooks/useIsWide'
+import type { Reading } from '@/hooks/useReading'
+import { shortAuthors } from '@/lib/wording'
+import { library } from '@/services/library'
+import { goBack } from '@/services/navigation'
+import { preferences } from '@/services/preferences'
+import { showError } from '@/services/toasts'
+import { space } from '@/theme/metrics'
+import type { IconName } from '../ui/Icon'
+import { IconButton } from '../ui/IconButton'
+import { Text } from '../ui/Text'
+import { BAR_TEXT_GROWTH, ToolButton } from '../ui/ToolButton'
+import { PageField } from './PageField'
+
+type FillableIcon = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName]
+
+function tool(label: string, icon: FillableIcon, on: boolean, onPress: () => void) {
+  return { label, icon: on ? icon : (`${icon}-outline` as const), on, onPress }
+}
+
+function useTools({ visit, document }: Reading) {
+  const panel = useStore(visit.panels, ({ open }) => open)
+  const finding = useStore(visit.finder.state, ({ open }) => open)
+  const { readerMode, translateMode } = useStore(preferences.state)
+  return {
+    outline: tool('Outline', 'list', panel === 'outline', () => visit.togglePanel('outline')),
+    find: tool('Find', 'search', finding, () => visit.run(finding ? 'closeFind' : 'find')),
+    paged: tool('Paged', 'book', readerMode === 'paged', visit.togglePaged),
+    bookmark: tool('Bookmark', 'star', document.bookmarked, () => {
+      library.toggleBookmark(document.id).catch(showError)
+    }),
+    summary: tool('Summary', 'reader', panel === 'summary', () => visit.togglePanel('summary')),
+    translate: tool('Translate', 'language', translateMode, () => visit.run('toggleTranslate')),
+  }
+}
+
+export const BackButton = () => <IconButton label="Back" icon="chevron-back" onPress={goBack} />
+
+/** On a narrow screen the tools move to the bottom, and the page field stays up, clear of the keyboard. */
+export function TopTools({ visit, document }: Reading) {
+  const wide = useIsWide()
+  const tools = useTools({ visit, document })
+  const translating = tools.translate.on
+  const subtitle = translating ? 'Tap a paragraph to translate it' : shortAuthors(document.authors)
+  const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: BAR_TEXT_GROWTH }
+
+  return (
+    <>
+      <BackButton />
+      {wide && <IconButton {...tools.outline} />}
+      <View style={[styles.titles, wide && styles.apart]}>
+        <Text variant="paperTitle" role="heading" {...oneLine}>
+          {document.title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color={translating ? 'accentStrong' : 'muted'} {...oneLine}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <PageField place={visit.place} pageCount={document.pageCount} />
+      {wide && (
+        <>
+          <IconButton {...tools.paged} />
+          <IconButton {...tools.find} />
+          <IconButton {...tools.bookmark} />
+          <ToolButton {...tools.summary} words="beside" />
+          <ToolButton {...tools.translate} words="beside" />
+        </>
+      )}
+    </>
+  )
+}
+
+export function BottomTools(reading: Reading) {
+  return Object.values(useTools(reading)).map((each) => (
+    <ToolButton key={each.label} {...each} words="below" />
+  ))
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1, paddingRight: space.xs },
+  apart: { paddingHorizontal: space.sm },
+})

@@ -1,0 +1,31 @@
+import { useCallback, useEffect } from 'react'
+import { BackHandler, Platform } from 'react-native'
+import { commandFor } from '@/lib/reader/keys'
+import type { Visit } from '@/lib/reader/visit'
+import type { KeyPress } from '@/lib/viewer/textSurface'
+import { useHardwareKeys } from '@/platform/hardwareKeys'
+import { textSurface } from '@/services/absentSurface'
+import { useIsSheetOpen } from './useSheetTurn'
+import { useIsTyping } from './useTyping'
+
+/** The keyboard, wherever focus is, and Android's back button. */
+export function useReaderInput(visit: Visit, focused: boolean) {
+  const enabled = !useIsSheetOpen() && focused
+
+  const onKey = useCallback(
+    (press: KeyPress) => {
+      const command = commandFor(press)
+      if (command) visit.run(command)
+      return command !== null
+    },
+    [visit],
+  )
+  useHardwareKeys({ enabled, typing: useIsTyping(), onKey })
+  useEffect(() => (enabled ? textSurface.on('keyPressed', onKey) : undefined), [enabled, onKey])
+
+  useEffect(() => {
+    if (!enabled || Platform.OS !== 'android') return
+    const listener = BackHandler.addEventListener('hardwareBackPress', visit.closeTopmost)
+    return () => listener.remove()
+  }, [enabled, visit])
+}

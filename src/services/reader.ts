@@ -1,0 +1,25 @@
+import { AppState, Linking, Platform } from 'react-native'
+import { createNativeSurface } from '@/lib/reader/nativeSurface'
+import { createReader } from '@/lib/reader/reader'
+import { fileStore } from '@/platform/fileStore'
+import { library, sourceOf } from './library'
+import { preferences } from './preferences'
+import { showError } from './toasts'
+import { textSurface } from './absentSurface'
+import { pdfEngine } from './viewer'
+
+export const nativeSurface = createNativeSurface(fileStore)
+
+export const reader = createReader({
+  library,
+  preferences,
+  engine: pdfEngine,
+  textSurface,
+  nativeSurface: Platform.OS === 'web' ? null : nativeSurface,
+  sourceOf,
+  openLink: (url) => Linking.openURL(url),
+  onError: showError,
+})
+
+// An app in the background can be killed without another word.
+AppState.addEventListener('change', () => reader.state.getState().visit?.savePositionNow())
