@@ -1,0 +1,80 @@
+import { splitAtSentences } from '../sentences'
+
+export const ONE_REQUEST_LIMIT = 60_000
+export const PART_LIMIT = 40_000
+/** A paragraph too long for any part is cut this finely, so that the parts around it still come out even. */
+const PIECE_LIMIT = 2_000
+
+/** A paragraph, or the stretch of a very long one that falls in one part. Paragraphs count from 1. */
+export interface Passage {
+  paragraph: number
+  text: string
+}
+
+const sum = (sizes: number[]) => sizes.reduce((total, size) => total + size, 0)
+
+/** For each group but the last, the earliest end that leaves no more than the later groups can hold. */
+function earliestEnds(sizes: number[]) {
+  const ends: number[] = []
+  let room = PART_LIMIT
+  for (const [index, size] of [...sizes.entries()].reverse()) {
+    if (size > room) {
+      ends.unshift(index + 1)
+      room = PART_LIMIT
+    }
+    room -= size
+  }
+  return ends
+}
+
+/** As few groups as will hold the items, in order and as even as they allow. No item may exceed PART_LIMIT. */
+function groupEvenly<T>(items: T[], sizeOf: (item: T) => number): T[][] {
+  const sizes = items.map(sizeOf)
+  const ends = earliestEnds(sizes)
+  const groups: T[][] = []
+  let start = 0
+  let left = sum(sizes)
+  for (const earliest of ends) {
+    const share = left / (ends.length + 1 - groups.length)
+    let end = start
+    let size = 0
+    for (let next = sizes[end]; next !== undefined; next = sizes[++end]) {
+      const comesCloser = size + next / 2 < share && size + next <= PART_LIMIT
+      if (end >= earliest && !comesCloser) break
+      size += next
+    }
+    groups.push(items.slice(start, end))
+    start = end
+    left -= size
+  }
+  return [...groups, items.slice(start)]
+}
+
+function rejoin(pieces: Passage[]) {
+  const passages: Passage[] = []
+  for (const piece of pieces) {
+    const last = passages.at(-1)
+    if (last?.paragraph === piece.paragraph) last.text += piece.text
+    else passages.push({ ...piece })
+  }
+  return passages
+}
+
+/** What each request is to hold. Only the document's own characters count towards the limits. */
+export function splitIntoParts(paragraphs: string[]): Passage[][] {
+  const passages = paragraphs.map((text, index) => ({ paragraph: index + 1, text }))
+  if (sum(paragraphs.map((text) => text.length)) <= ONE_REQUEST_LIMIT) return [passages]
+  const pieces = passages.flatMap((passage) =>
+    passage.text.length > PART_LIMIT
+      ? splitAtSentences(passage.text, PIECE_LIMIT).map((text) => ({ ...passage, text }))
+      : passage,
+  )
+  return groupEvenly(pieces, ({ text }) => text.length).map(rejoin)
+}
+
+/** What each request of one round of combining is to hold. There are always fewer groups than items. */
+export function groupForCombining<T>(items: T[], sizeOf: (item: T) => number): T[][] {
+  if (sum(items.map(sizeOf)) <= ONE_REQUEST_LIMIT) return [items]
+  // Any two must fit together, or a wordy model would keep the rounds from ending.
+  return groupEvenly(items, (item) => Math.min(sizeOf(item), PART_LIMIT / 2))
+}
