@@ -1,0 +1,89 @@
+import { createStore } from 'zustand/vanilla'
+import type { AiReady } from '../aiSetup'
+import type { Language } from '../languages'
+import { translationHash, type TranslationCache } from './cache'
+import { translateText } from './translateText'
+
+/** A tapped paragraph, or selected text. */
+export interface Passage {
+  documentId: string
+  page: number
+  text: string
+}
+
+export type Translation = {
+  passage: Passage
+  hash: string
+  language: Language
+  /** As much as has arrived. It is the whole translation only when `done`. */
+  text: string
+} & ({ status: 'running' } | { status: 'done'; saveError?: unknown } | { status: 'failed'; error: unknown })
+
+interface TranslatorParts {
+  cache: TranslationCache
+  /** Null when the reader gives up on adding a key or choosing a language. */
+  ensureReady(): Promise<AiReady | null>
+}
+
+export type Translator = ReturnType<typeof createTranslator>
+
+/** The one translation on screen. Starting another aborts it, and nothing aborted is ever published. */
+export function createTranslator({ cache, ensureReady }: TranslatorParts) {
+  const state = createStore(() => ({ shown: null as Translation | null }))
+  let running = new AbortController()
+  let latestWish: object | null = null
+
+  function close() {
+    latestWish = null
+    running.abort()
+    state.setState({ shown: null })
+  }
+
+  async function run(passage: Passage, ready: AiReady, hash: string, useCache: boolean) {
+    running.abort()
+    const { signal } = (running = new AbortController())
+    const { documentId, page, text: sourceText } = passage
+    const about = { passage, hash, language: ready.language }
+    const show = (shown: Translation) => signal.aborted || state.setState({ shown })
+
+    // A cache that cannot be read is a miss: the reader still gets a translation.
+    const cached = useCache ? await cache.find(hash, documentId).catch(() => null) : null
+    if (signal.aborted) return
+
+    let text = cached?.translated ?? ''
+    if (!cached) {
+      const onText = (soFar: string) => show({ ...about, text: (text = soFar), status: 'running' })
+      onText('')
+      try {
+        text = await translateText(sourceText, ready, { signal, onText })
+      } catch (error) {
+        return void show({ ...about, text, status: 'failed', error })
+      }
+    }
+    show({ ...about, text, status: 'done' })
+
+    if (cached?.documentId === documentId) return
+    await cache
+      .save({ hash, documentId, page, sourceText, translated: text, createdAt: new Date().toISOString() })
+      .catch((saveError: unknown) => show({ ...about, text, status: 'done', saveError }))
+  }
+
+  return {
+    state,
+    close,
+    /** Resolves with false if the reader gave up before it could start. `afresh` bypasses the cache. */
+    async translate(passage: Passage, { afresh = false } = {}) {
+      if (state.getState().shown?.passage.text !== passage.text) close()
+      const wish = (latestWish = {})
+      const ready = await ensureReady()
+      if (wish !== latestWish) return true
+      if (!ready) return false
+
+      const hash = translationHash(passage.text, ready)
+      const { shown } = state.getState()
+      const isOnScreen = shown?.hash === hash && shown.status !== 'failed'
+      if (afresh || !isOnScreen) await run(passage, ready, hash, !afresh)
+      return true
+    },
+  }
+}
