@@ -1,14 +1,17 @@
+import { z } from 'zod'
 import type { DocumentText } from '../pdf/documentText'
-import type { ReadingPosition } from './textSurface'
+import { readingPositionSchema } from './textSurface'
 
 /** A stored PDF: its path in the file store, and what is needed to open it. */
-export interface PdfSource {
-  path: string
-  size: number
-  password?: string
-}
+export const pdfSourceSchema = z.object({
+  path: z.string(),
+  size: z.int().nonnegative(),
+  password: z.string().optional(),
+})
+export type PdfSource = z.infer<typeof pdfSourceSchema>
 
-export type PdfFailure = 'passwordNeeded' | 'passwordWrong' | 'unreadable' | 'engineUnavailable'
+export const pdfFailureSchema = z.enum(['passwordNeeded', 'passwordWrong', 'unreadable', 'engineUnavailable'])
+export type PdfFailure = z.infer<typeof pdfFailureSchema>
 
 export class PdfError extends Error {
   constructor(
@@ -19,19 +22,23 @@ export class PdfError extends Error {
   }
 }
 
-export interface PdfFacts {
-  pageCount: number
+export const pdfFactsSchema = z.object({
+  pageCount: z.int().positive(),
   /** As the metadata has them, leftovers included. */
-  title: string | null
-  authors: string[]
-}
+  title: z.string().nullable(),
+  authors: z.array(z.string()),
+})
+export type PdfFacts = z.infer<typeof pdfFactsSchema>
 
-export interface OutlineEntry {
-  title: string
+export const outlineEntrySchema = z.object({
+  title: z.string(),
   /** Null for an entry that leads nowhere in the document. */
-  position: ReadingPosition | null
-  children: OutlineEntry[]
-}
+  position: readingPositionSchema.nullable(),
+  get children() {
+    return z.array(outlineEntrySchema)
+  },
+})
+export type OutlineEntry = z.infer<typeof outlineEntrySchema>
 
 /** Work on a PDF that needs no screen. Calls wait for the viewer to start, and reject with a PdfError. */
 export interface PdfEngine {

@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import type { TapResult } from '../pdf/documentText'
-import type { PageRect } from '../pdf/geometry'
+import { tapResultSchema } from '../pdf/documentText'
+import { pageRectSchema, type PageRect } from '../pdf/geometry'
 import type { PdfSource } from './pdfEngine'
 
 export const readerModeSchema = z.enum(['paged', 'continuous'])
@@ -17,38 +17,46 @@ export const readingPositionSchema = z.object({
 export type ReadingPosition = z.infer<typeof readingPositionSchema>
 
 /** In layout points from the top left of the text surface. */
-export interface ViewRect {
-  x: number
-  y: number
-  width: number
-  height: number
-}
+const viewRectSchema = pageRectSchema.omit({ page: true })
+export type ViewRect = z.infer<typeof viewRectSchema>
 
-export interface KeyPress {
+const keyPressSchema = z.object({
   /** As in `KeyboardEvent.key`. */
-  key: string
+  key: z.string(),
   /** Cmd on Apple devices, Ctrl elsewhere. */
-  command: boolean
-  shift: boolean
-}
+  command: z.boolean(),
+  shift: z.boolean(),
+})
+export type KeyPress = z.infer<typeof keyPressSchema>
 
-export interface TextSurfaceEvents {
-  /** Never sent before `show` has landed on the position that it was given. */
-  moved: ReadingPosition
+export const scrollStepSchema = z.enum(['lineUp', 'lineDown', 'screenUp', 'screenDown'])
+export type ScrollStep = z.infer<typeof scrollStepSchema>
+
+const page = z.int().positive()
+const anchor = z.array(viewRectSchema)
+
+export const surfaceEventSchemas = {
+  /** Never sent before `show` has landed on the position that it was given, nor from before the last `goTo`. */
+  moved: readingPositionSchema,
   /** The reader followed one of the PDF's own links. */
-  jumped: { from: ReadingPosition }
-  linkPressed: { url: string }
+  jumped: z.object({ from: readingPositionSchema }),
+  linkPressed: z.object({ url: z.string() }),
   /** In Translate mode. The paragraph is already highlighted; `anchor` is its visible parts, tapped one first. */
-  tapped: { page: number; result: TapResult; anchor: ViewRect[] }
+  tapped: z.object({ page, result: tapResultSchema, anchor }),
   /** In Translate mode, once a selection settles; null when it is cleared. */
-  selected: { page: number; text: string; anchor: ViewRect[] } | null
+  selected: z.object({ page, text: z.string(), rects: z.array(pageRectSchema), anchor }).nullable(),
   /** The highlight or selection moved in the view, by scrolling, zooming or resizing. */
-  anchorMoved: { anchor: ViewRect[] }
-  found: { current: number; total: number; searching: boolean }
-  /** A key pressed while the surface has focus. */
-  keyPressed: KeyPress
-  /** The surface stopped and could not be brought back. */
-  failed: { message: string }
+  anchorMoved: z.object({ anchor }),
+  found: z.object({ current: z.int(), total: z.int(), searching: z.boolean() }),
+  /** One of the Reader's keys, pressed while the surface has focus. The surface scrolls by itself. */
+  keyPressed: keyPressSchema,
+  /** On the desktop. */
+  filesDropped: z.object({ files: z.array(z.custom<File>((file) => file instanceof File)) }),
+  /** The surface stopped and could not be brought back. `show` tries again. */
+  failed: z.object({ message: z.string() }),
+}
+export type TextSurfaceEvents = {
+  [Name in keyof typeof surfaceEventSchemas]: z.infer<(typeof surfaceEventSchemas)[Name]>
 }
 
 /** The pdf.js page as a reading surface. It keeps its document and position if the system kills it. */
@@ -56,7 +64,10 @@ export interface TextSurface {
   /** Resolves once the page is drawn. Rejects with a PdfError. */
   show(source: PdfSource, view: { position: ReadingPosition; mode: ReaderMode }): Promise<void>
   close(): void
+  /** That page stays the current one until the reader scrolls. */
   goTo(position: ReadingPosition): void
+  /** For keys pressed outside the surface. In paged mode it turns the page at the page's edge. */
+  scroll(step: ScrollStep): void
   setMode(mode: ReaderMode): void
   setTranslateMode(on: boolean): void
   /** An empty list clears the highlight. `reveal` scrolls it into view, above `coveredBelow` points of sheet. */

@@ -1,0 +1,74 @@
+import { createHash } from 'node:crypto'
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { createRequire } from 'node:module'
+import { dirname, join, resolve } from 'node:path'
+import { buildSync, type BuildOptions } from 'esbuild'
+
+const OUTPUT = 'build/viewer/viewer.html'
+const PDFJS = dirname(createRequire(resolve('package.json')).resolve('pdfjs-dist/package.json'))
+
+function bundle(entry: string, options: BuildOptions = {}) {
+  const { outputFiles } = buildSync({
+    entryPoints: [entry],
+    bundle: true,
+    minify: true,
+    format: 'iife',
+    target: ['chrome125', 'safari18'],
+    // pdf.js reads import.meta only under Node.
+    logOverride: { 'empty-import-meta': 'silent' },
+    ...options,
+    write: false,
+  })
+  return outputFiles[0]!.text
+}
+
+/** Inside a script element, "<!--" changes where HTML looks for the element's end. */
+const inlineScript = (entry: string, options?: BuildOptions) =>
+  bundle(entry, options).replaceAll('<!--', '\\x3C!--')
+
+/** The browser neither runs nor decodes these. viewer/engine/embedded.ts does, when one is needed. */
+const embed = (name: string, content: string | Buffer) =>
+  `<script type="application/octet-stream" id="${name}">${Buffer.from(content).toString('base64')}</script>`
+
+const embedFolder = (folder: string, wanted: RegExp) =>
+  readdirSync(join(PDFJS, folder))
+    .filter((name) => wanted.test(name))
+    .sort()
+    .map((name) => embed(name, readFileSync(join(PDFJS, folder, name))))
+
+const scripts = [
+  inlineScript('viewer/engineCheck.ts', { target: 'es2015' }),
+  inlineScript('viewer/main.ts', { inject: ['viewer/drawWithoutFrames.ts'] }),
+]
+
+const policy = [
+  "default-src 'none'",
+  `script-src ${scripts.map((text) => `'sha256-${createHash('sha256').update(text).digest('base64')}'`).join(' ')} 'wasm-unsafe-eval'`,
+  'worker-src blob:',
+  "style-src 'unsafe-inline'",
+  'img-src blob: data:',
+  'font-src data:',
+  "base-uri 'none'",
+  "form-action 'none'",
+].join('; ')
+
+const page = [
+  '<!doctype html>',
+  '<html lang="en">',
+  '<meta charset="utf-8">',
+  `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
+  '<meta name="viewport" content="width=device-width, initial-scale=1">',
+  '<title>Document</title>',
+  '<link rel="icon" href="data:,">',
+  `<style>${bundle('viewer/viewer.css', { loader: { '.svg': 'empty', '.gif': 'empty' } })}</style>`,
+  '<body>',
+  embed('worker', bundle(join(PDFJS, 'legacy/build/pdf.worker.mjs'))),
+  ...embedFolder('cmaps', /\.bcmap$/),
+  ...embedFolder('standard_fonts', /\.(pfb|ttf)$/),
+  // The script interpreter is left out, so that a PDF's scripts cannot run.
+  ...embedFolder('wasm', /^(jbig2|openjpeg)\.wasm$/),
+  ...scripts.map((text) => `<script>${text}</script>`),
+].join('\n')
+
+mkdirSync(dirname(OUTPUT), { recursive: true })
+writeFileSync(OUTPUT, page)

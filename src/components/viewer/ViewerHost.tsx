@@ -1,0 +1,20 @@
+import { useEffect } from 'react'
+import { StyleSheet, useColorScheme, View } from 'react-native'
+import { useStore } from 'zustand'
+import { setViewerTheme, viewerLink } from '@/services/viewer'
+import { useColors } from '@/theme/useColors'
+import { ViewerFrame } from './ViewerFrame'
+
+/** Holds the pdf.js page behind `pdfEngine` and `textSurface`. It fills its parent, and must stay mounted. */
+export function ViewerHost() {
+  const { generation, stopped } = useStore(viewerLink.state)
+  const { desk, accent } = useColors()
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  useEffect(() => setViewerTheme({ scheme, desk, accent }), [scheme, desk, accent])
+
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor: desk }]}>
+      {stopped ? null : <ViewerFrame key={generation} />}
+    </View>
+  )
+}

@@ -1,0 +1,34 @@
+import type { FileStore } from '../storage/fileStore'
+import { createEngineClient, createLentFiles } from './engineClient'
+import type { ViewerTheme } from './protocol'
+import { createSurfaceClient } from './surfaceClient'
+import { createViewerLink, type ViewerLink } from './viewerLink'
+
+/** The app's side of the viewer: the engine, the surface, and the link that a frame connects to. */
+export function createViewerClient(parts: { files: Pick<FileStore, 'readRange'>; outdatedMessage: string }) {
+  const lentFiles = createLentFiles(parts.files)
+  let theme: ViewerTheme | null = null
+
+  const link: ViewerLink = createViewerLink({
+    outdatedMessage: parts.outdatedMessage,
+    handlers: {
+      readRanges: lentFiles.readRanges,
+      progress: (input) => progress(input),
+      surfaceEvent: (input) => surfaceEvent(input),
+    },
+    onConnected(viewer) {
+      if (theme) viewer.tell('setTheme', theme)
+      restore()
+    },
+    onStopped: (reason) => fail(reason),
+  })
+  const { engine, progress } = createEngineClient(link, lentFiles)
+  const { surface, surfaceEvent, restore, fail } = createSurfaceClient(link, lentFiles)
+
+  function setTheme(next: ViewerTheme) {
+    theme = next
+    link.tell('setTheme', next)
+  }
+
+  return { engine, surface, link, setTheme }
+}

@@ -1,0 +1,116 @@
+import { createStore } from 'zustand/vanilla'
+import { OUTDATED } from './outdated'
+import { PdfError } from './pdfEngine'
+import { createPeer, type Handlers, type Peer } from './peer'
+import { hostCalls, viewerCalls } from './protocol'
+
+export type Viewer = Peer<typeof viewerCalls>
+
+/** Crashes that are further apart than this are not "in a row". */
+const STEADY_MS = 60_000
+const PULSE_MS = 5000
+/** Counted in pulses, not by the clock, which runs on while the app is suspended. */
+const MOST_SILENT_PULSES = 8
+
+const STOPPED = 'The PDF viewer stopped, probably for lack of memory. Close other apps and try again.'
+
+interface LinkParts {
+  handlers: Handlers<typeof hostCalls>
+  /** Says what to update. */
+  outdatedMessage: string
+  onConnected(viewer: Viewer): void
+  onStopped(reason: PdfError): void
+}
+
+/** The app's line to whichever viewer is alive. Work outlives one crash, and fails at the second in a row. */
+export function createViewerLink({ handlers, outdatedMessage, onConnected, onStopped }: LinkParts) {
+  /** The host mounts a new frame for each generation, and none while the viewer is stopped. */
+  const state = createStore(() => ({ generation: 0, stopped: false }))
+  let viewer: Viewer | null = null
+  let arrival = Promise.withResolvers<void>()
+  let outdated: PdfError | null = null
+  let lastCrashAt = -Infinity
+  let callsUnderWay = 0
+  let silentPulses = 0
+  let pulse: ReturnType<typeof setInterval> | undefined
+
+  function disconnect(reason: PdfError, next: 'restart' | 'stop') {
+    viewer?.close(reason)
+    viewer = null
+    silentPulses = 0
+    const waiting = arrival
+    arrival = Promise.withResolvers()
+    state.setState(({ generation }) => ({ generation: generation + 1, stopped: next === 'stop' }))
+    waiting.resolve()
+    if (next === 'stop') onStopped(reason)
+  }
+
+  function crashed() {
+    const isSecondInARow = Date.now() - lastCrashAt < STEADY_MS
+    lastCrashAt = Date.now()
+    disconnect(new PdfError('engineUnavailable', STOPPED), isSecondInARow ? 'stop' : 'restart')
+  }
+
+  /** A frame on the desktop dies without a word, and so does a viewer that never starts. */
+  function takePulse() {
+    if (++silentPulses > MOST_SILENT_PULSES) crashed()
+    else viewer?.call('ping', null).catch(() => {})
+  }
+
+  async function runUntilAnswered<Result>(work: (viewer: Viewer) => Promise<Result>) {
+    for (let deaths = 0; deaths < 2 && !state.getState().stopped; ) {
+      const { generation } = state.getState()
+      const hasDied = () => state.getState().generation !== generation
+      if (!viewer) await arrival.promise
+      try {
+        if (viewer && !hasDied()) return await work(viewer)
+      } catch (error) {
+        if (!hasDied()) throw error
+      }
+      deaths++
+    }
+    throw outdated ?? new PdfError('engineUnavailable', STOPPED)
+  }
+
+  return {
+    state,
+    crashed,
+
+    /** For a frame that has loaded. Returns the function that takes its messages. */
+    connect(post: (message: unknown) => void) {
+      // A frame that loads twice has lost all it held.
+      if (viewer) {
+        crashed()
+        return () => {}
+      }
+      const connected = createPeer({ own: hostCalls, handlers, remote: viewerCalls, post })
+      viewer = connected
+      onConnected(connected)
+      arrival.resolve()
+      return (message: unknown) => {
+        if (connected !== viewer) return
+        silentPulses = 0
+        if (message !== OUTDATED) return connected.receive(message)
+        outdated = new PdfError('engineUnavailable', outdatedMessage)
+        disconnect(outdated, 'stop')
+      }
+    },
+
+    /** Waits for a viewer, starting one if the last has stopped. `work` runs again if that viewer dies. */
+    async run<Result>(work: (viewer: Viewer) => Promise<Result>) {
+      if (outdated) throw outdated
+      if (state.getState().stopped) state.setState({ stopped: false })
+      if (callsUnderWay++ === 0) pulse = setInterval(takePulse, PULSE_MS)
+      try {
+        return await runUntilAnswered(work)
+      } finally {
+        if (--callsUnderWay === 0) clearInterval(pulse)
+      }
+    },
+
+    /** Dropped while no viewer is there. */
+    tell: ((name, input) => viewer?.tell(name, input)) satisfies Viewer['tell'] as Viewer['tell'],
+  }
+}
+
+export type ViewerLink = ReturnType<typeof createViewerLink>

@@ -1,0 +1,96 @@
+import { toByteArray } from 'base64-js'
+import { throttle } from 'es-toolkit'
+import type { OutlineEntry, PdfFacts, PdfSource } from '../../src/lib/viewer/pdfEngine'
+import type { Host } from '../host'
+import type { PDFDocumentProxy } from '../pdfjs'
+import { positionOf, type Destination } from './destinations'
+import type { Documents } from './documents'
+
+const COVER = { width: 400, mostHeight: 800, quality: 0.8 }
+const PROGRESS_MS = 100
+
+const texts = (value: unknown) =>
+  [value].flat().filter((each): each is string => typeof each === 'string' && each.trim() !== '')
+
+async function factsOf(pdf: PDFDocumentProxy): Promise<PdfFacts> {
+  // pdf.js opens a file whose pages are all lost.
+  await pdf.getPage(1)
+  const { info, metadata } = await pdf.getMetadata()
+  const { Title, Author } = info as { Title?: unknown; Author?: unknown }
+  // XMP often names only the first author, or all of them as one.
+  const creators = texts(metadata?.get('dc:creator'))
+  return {
+    pageCount: pdf.numPages,
+    title: texts(Title)[0] ?? texts(metadata?.get('dc:title'))[0] ?? null,
+    authors: creators.length > 1 || texts(Author).length === 0 ? creators : texts(Author),
+  }
+}
+
+async function coverOf(pdf: PDFDocumentProxy) {
+  const page = await pdf.getPage(1)
+  const { width, height } = page.getViewport({ scale: 1 })
+  const viewport = page.getViewport({ scale: Math.min(COVER.width / width, COVER.mostHeight / height) })
+  const canvas = document.createElement('canvas')
+  canvas.width = Math.ceil(viewport.width)
+  canvas.height = Math.ceil(viewport.height)
+  try {
+    await page.render({ canvas, viewport }).promise
+    // toBlob waits for idle time, which a hidden page is not given.
+    return toByteArray(canvas.toDataURL('image/jpeg', COVER.quality).split(',')[1]!) as Uint8Array<ArrayBuffer>
+  } finally {
+    canvas.width = canvas.height = 0
+  }
+}
+
+interface OutlineNode {
+  title: string
+  dest: Destination
+  items: OutlineNode[]
+}
+
+async function outlineOf(pdf: PDFDocumentProxy) {
+  const entriesOf = (nodes: OutlineNode[]): Promise<OutlineEntry[]> =>
+    Promise.all(
+      nodes.map(async ({ title, dest, items }) => {
+        const [position, children] = await Promise.all([positionOf(pdf, dest), entriesOf(items)])
+        return { title: title.replace(/[\s\p{Cc}]+/gu, ' ').trim(), position, children }
+      }),
+    )
+  return entriesOf((await pdf.getOutline()) ?? [])
+}
+
+/** The calls that need no screen. */
+export function createEngine(documents: Documents, host: Host) {
+  const jobs = new Map<number, AbortController>()
+  const answer =
+    <Result>(work: (pdf: PDFDocumentProxy) => Promise<Result>) =>
+    (source: PdfSource) =>
+      documents.use(source, ({ pdf, watch }) => watch(work(pdf)))
+
+  return {
+    inspect: answer(factsOf),
+    drawCover: answer(coverOf),
+    outline: answer(outlineOf),
+
+    async extractText({ job, source }: { job: number; source: PdfSource }) {
+      const cancellation = new AbortController()
+      jobs.set(job, cancellation)
+      const report = throttle(
+        (pagesDone: number, pageCount: number) => host.tell('progress', { job, pagesDone, pageCount }),
+        PROGRESS_MS,
+      )
+      try {
+        return await documents.use(source, ({ paragraphs, watch, ended }) =>
+          watch(
+            paragraphs.readDocument({ signal: AbortSignal.any([cancellation.signal, ended]), onProgress: report }),
+          ),
+        )
+      } finally {
+        report.flush()
+        jobs.delete(job)
+      }
+    },
+    cancel: ({ job }: { job: number }) => jobs.get(job)?.abort(),
+    forget: ({ path }: { path: string }) => documents.forget(path),
+  }
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod'
+import { fromBridgeText, toBridgeText } from '../src/lib/viewer/bridgeText'
+import { createPeer } from '../src/lib/viewer/peer'
+import { hostCalls, viewerCalls, type ViewerTheme } from '../src/lib/viewer/protocol'
+import { createDocuments } from './engine/documents'
+import { createEngine } from './engine/engine'
+import type { Host } from './host'
+import { isOnDevice, postToHost } from './postToHost'
+import { createSurface } from './surface/surface'
+
+// The page's policy forbids the code generation that zod would try.
+z.config({ jitless: true })
+
+function setTheme({ scheme, desk, accent }: ViewerTheme) {
+  const { style } = document.documentElement
+  style.colorScheme = scheme
+  style.setProperty('--desk', desk)
+  style.setProperty('--accent', accent)
+}
+
+const host: Host = {
+  call: (name, input) => peer.call(name, input),
+  tell: (name, input) => peer.tell(name, input),
+}
+const documents = createDocuments(host)
+const peer = createPeer({
+  own: viewerCalls,
+  handlers: { ping() {}, setTheme, ...createEngine(documents, host), ...createSurface(documents, host) },
+  remote: hostCalls,
+  post: (message) => postToHost(message, toBridgeText),
+})
+
+// Capturing also catches Android's messages, which are sent to the document and do not bubble.
+window.addEventListener(
+  'message',
+  ({ data, source }) => {
+    if (isOnDevice()) peer.receive(fromBridgeText(data))
+    else if (source === window.parent) peer.receive(data)
+  },
+  true,
+)

@@ -1,0 +1,3 @@
+import type { TextSurfaceEvents } from '../../src/lib/viewer/textSurface'
+
+export type Emit = <Name extends keyof TextSurfaceEvents>(name: Name, event: TextSurfaceEvents[Name]) => void

@@ -1,0 +1,58 @@
+import type { ReadingPosition } from '../../src/lib/viewer/textSurface'
+import { positionOf, type Destination } from '../engine/destinations'
+import { PDFLinkService, type EventBus, type PDFDocumentProxy } from '../pdfjs'
+import type { Emit } from './emit'
+import type { Stage } from './stage'
+
+/** Sends pdf.js's links and search results to the stage, and its web links to the app. */
+export class StageLinks extends PDFLinkService {
+  constructor(
+    eventBus: EventBus,
+    private readonly pdf: PDFDocumentProxy,
+    private readonly stage: Stage,
+    private readonly emit: Emit,
+  ) {
+    super({ eventBus })
+    this.setDocument(pdf)
+  }
+
+  override get page() {
+    return this.stage.page()
+  }
+
+  override set page(page: number) {
+    if (!this.stage.pagesInView().includes(page)) this.stage.goTo({ page })
+  }
+
+  private jump(position: ReadingPosition) {
+    this.emit('jumped', { from: this.stage.position() })
+    this.stage.goTo(position)
+  }
+
+  override async goToDestination(destination: Destination) {
+    const position = await positionOf(this.pdf, destination)
+    if (position) this.jump(position)
+  }
+
+  override executeNamedAction(action: string) {
+    const pages: Record<string, number> = {
+      FirstPage: 1,
+      PrevPage: this.page - 1,
+      NextPage: this.page + 1,
+      LastPage: this.pagesCount,
+    }
+    if (Object.hasOwn(pages, action)) this.jump({ page: pages[action]! })
+  }
+
+  /** Switching layers on and off needs pdf.js's whole viewer. */
+  override async executeSetOCGState() {}
+
+  override addLinkAttributes(link: HTMLAnchorElement, url: string) {
+    link.href = '#'
+    link.title = url
+    link.onclick = () => {
+      this.emit('linkPressed', { url })
+      return false
+    }
+  }
+}

@@ -1,0 +1,132 @@
+import { debounce } from 'es-toolkit'
+import { createNanoEvents } from 'nanoevents'
+import type { OpenDocument } from '../engine/openDocument'
+import { createPageSlot, MOST_CANVAS_PIXELS, type PageServices, type PageSlot } from './pageSlot'
+import type { Stage } from './stage'
+
+const MOST_PAGES = 5
+/** Leaves room under 30 million for the one canvas that is being drawn to replace another. */
+const MOST_PIXELS = 30e6 - MOST_CANVAS_PIXELS
+/** A zoom or resize has ended when the size has held for this long. */
+const SETTLE_MS = 120
+
+interface PagesParts {
+  document: OpenDocument
+  stage: Stage
+  content: HTMLElement
+  services: PageServices
+  signal: AbortSignal
+}
+
+/** Holds the pages in view and their neighbours, and draws them one at a time, the current page first. */
+export function createPages({ document: { pdf, watch }, stage, content, services, signal }: PagesParts) {
+  const events = createNanoEvents<{ added(slot: PageSlot): void; sharp(): void }>()
+  const slots = new Map<number, PageSlot>()
+  let wanted: number[] = []
+  let currentWidth = { page: 0, width: 0 }
+  let isResizing = false
+
+  function pixelsOf(page: number) {
+    const { width, height } = stage.boxOf(page)
+    const pixels = width * height * devicePixelRatio ** 2
+    if (pixels <= MOST_CANVAS_PIXELS) return pixels
+    return MOST_CANVAS_PIXELS / 4 + (stage.pagesInView().includes(page) ? MOST_CANVAS_PIXELS : 0)
+  }
+
+  function choosePages() {
+    const inView = stage.pagesInView()
+    const chosen = inView.toSorted((one, other) => Number(other === stage.page()) - Number(one === stage.page()))
+    for (const neighbour of [inView.at(-1)! + 1, inView[0]! - 1]) {
+      if (neighbour < 1 || neighbour > stage.pageCount || chosen.length >= MOST_PAGES) continue
+      const pixels = [...chosen, neighbour].reduce((sum, page) => sum + pixelsOf(page), 0)
+      if (pixels <= MOST_PIXELS) chosen.push(neighbour)
+    }
+    return chosen
+  }
+
+  const isHeld = (slot: PageSlot) => slots.get(slot.number) === slot
+
+  async function load(slot: PageSlot) {
+    try {
+      const page = await watch(pdf.getPage(slot.number))
+      const { width, height } = page.getViewport({ scale: 1 })
+      if (isHeld(slot)) stage.learnSize(slot.number, { width, height })
+      if (isHeld(slot)) slot.fill(page)
+    } catch {
+      slot.showUnreadable()
+    }
+    drawNext()
+  }
+
+  function add(page: number) {
+    const slot = createPageSlot(page, services)
+    // In page order, which selections and screen readers follow.
+    const following = slots.get(Math.min(...[...slots.keys()].filter((each) => each > page)))
+    content.insertBefore(slot.element, following?.element ?? null)
+    slots.set(page, slot)
+    events.emit('added', slot)
+    load(slot)
+    return slot
+  }
+
+  function drawNext() {
+    if (signal.aborted || isResizing) return
+    const inView = stage.pagesInView()
+    for (const slot of slots.values()) slot.sharpen(inView.includes(slot.number) ? stage.view() : null)
+    const next = wanted.map((page) => slots.get(page)!).find((slot) => !slot.isSharp())
+    if (!next || !inView.includes(next.number)) events.emit('sharp')
+    const drawing = next?.draw()
+    // A page that fails part way keeps what was drawn of it.
+    if (drawing) watch(drawing).then(drawNext, drawNext)
+  }
+
+  const settle = debounce(
+    () => {
+      isResizing = false
+      drawNext()
+    },
+    SETTLE_MS,
+    { signal },
+  )
+
+  function noticeResizing() {
+    const previous = currentWidth
+    currentWidth = { page: stage.page(), width: stage.boxOf(stage.page()).width }
+    if (previous.page !== currentWidth.page || previous.width === currentWidth.width) return
+    if (!slots.get(stage.page())?.element.querySelector('canvas')) return
+    isResizing = true
+    settle()
+  }
+
+  function removeAllBut(kept: number[]) {
+    for (const [page, slot] of slots) {
+      if (kept.includes(page)) continue
+      slot.remove()
+      slots.delete(page)
+    }
+  }
+
+  function refresh() {
+    noticeResizing()
+    wanted = choosePages()
+    removeAllBut(wanted)
+    for (const page of wanted) {
+      const slot = slots.get(page) ?? add(page)
+      slot.place(stage.boxOf(page), stage.mode() === 'continuous' || page === stage.page())
+    }
+    drawNext()
+  }
+
+  stage.onChanged(refresh)
+  services.eventBus.on('pagerendered', () => queueMicrotask(drawNext))
+  signal.addEventListener('abort', () => removeAllBut([]))
+  refresh()
+
+  return {
+    slots: () => [...slots.values()],
+    onAdded: (listener: (slot: PageSlot) => void) => events.on('added', listener),
+    /** Whenever the pages in view are found fully drawn. */
+    onSharp: (listener: () => void) => events.on('sharp', listener),
+  }
+}
+export type Pages = ReturnType<typeof createPages>

@@ -1,0 +1,89 @@
+@import 'pdfjs-dist/legacy/web/pdf_viewer.css';
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: var(--desk, transparent);
+  -webkit-text-size-adjust: none;
+  text-size-adjust: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+.scroller {
+  position: absolute;
+  inset: 0;
+  /* A scroll bar that came and went would change the width that the pages fit. */
+  overflow: auto scroll;
+  overflow-anchor: none;
+  overscroll-behavior: contain;
+  scrollbar-color: #8b919c transparent;
+  scrollbar-width: thin;
+  touch-action: pan-x pan-y;
+  outline: none;
+}
+
+.scroller:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+.content {
+  position: relative;
+  min-width: 100%;
+  min-height: 100%;
+  overflow: clip;
+}
+
+.slot {
+  position: absolute;
+  isolation: isolate;
+  background: #fff;
+  box-shadow: 0 1px 3px rgb(0 0 0 / 0.2);
+  color-scheme: light;
+}
+
+.slot .page {
+  margin: 0;
+  border: 0;
+}
+
+.slot .page::after,
+/* The icon of a note is a file that the page does not carry. */
+.slot .textAnnotation img {
+  display: none !important;
+}
+
+.notice {
+  margin: 4em 1em;
+  color: #5f6674;
+  font: 16px sans-serif;
+  text-align: center;
+}
+
+.mark {
+  position: absolute;
+  z-index: 3;
+  border-radius: 4px;
+  background: color-mix(in srgb, var(--accent) 24%, transparent);
+  mix-blend-mode: multiply;
+  pointer-events: none;
+}
+
+.slot .textLayer {
+  mix-blend-mode: multiply;
+}
+
+.slot .textLayer .highlight {
+  --highlight-bg-color: rgb(250 204 21 / 0.4);
+  --highlight-selected-bg-color: rgb(249 140 22 / 0.6);
+}
+
+.slot .textLayer ::selection {
+  background: color-mix(in srgb, var(--accent) 35%, transparent);
+}
+
+.translating .textLayer span {
+  cursor: pointer;
+}
