@@ -1,5 +1,7 @@
 import { TIME_LIMITS } from '@/lib/ai/deadline'
+import { createProviderForm } from '@/lib/ai/providerForm'
 import { createProviders } from '@/lib/ai/providers'
+import { providerIdSchema } from '@/lib/ai/types'
 import { locks } from '@/platform/locks'
 import { secretStore } from '@/platform/secretStore'
 import { network } from './network'
@@ -17,3 +19,7 @@ export const providers = createProviders({
     limits: TIME_LIMITS,
   },
 })
+
+export const providerForms = providerIdSchema.options.map((provider) =>
+  createProviderForm(providers, provider),
+)

@@ -9,14 +9,15 @@ interface Props {
   error: unknown
   /** Leave it out where the view has a Retry of its own. */
   onRetry?: () => void
+  inSettings?: boolean
 }
 
 /** Names a failure and offers what helps. Any error that is not a provider's gets Retry. */
-export function ProviderErrorBanner({ error, onRetry }: Props) {
+export function ProviderErrorBanner({ error, onRetry, inSettings }: Props) {
   // Once the reader has been to Settings, trying again is the next step, whatever the error was.
   const [takenToSettings, setTakenToSettings] = useState<unknown>()
   const known = error instanceof ProviderError ? error : null
-  const offersSettings = known?.actions.includes('settings')
+  const offersSettings = !inSettings && known?.actions.includes('settings')
   const offersRetry = onRetry && (!known || known.actions.includes('retry') || takenToSettings === error)
 
   function visitSettings() {

@@ -22,6 +22,8 @@ export interface Adapter {
   name: string
   /** Empty for Azure, where the reader names a deployment. */
   defaultModel: string
+  /** The site where a reader makes a key. */
+  keySource: string
   url(connection: Connection): string
   headers(key: string): Record<string, string>
   body(call: Call): object

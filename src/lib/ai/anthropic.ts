@@ -45,6 +45,7 @@ function read(payload: unknown): Piece {
 export const anthropic: Adapter = {
   name: 'Anthropic',
   defaultModel: 'claude-haiku-5-5',
+  keySource: 'platform.claude.com',
   url: () => 'https://api.anthropic.com/v1/messages',
   headers: (key) => ({
     Authorization: `Bearer ${key}`,

@@ -7,6 +7,7 @@ const MOST_OUTPUT_TOKENS = 8000
 export const azure: Adapter = {
   name: 'Azure OpenAI',
   defaultModel: '',
+  keySource: 'portal.azure.com',
   url: ({ endpoint, model, apiVersion }) =>
     apiVersion
       ? `${endpoint}/openai/deployments/${encodeURIComponent(model)}/chat/completions?api-version=${encodeURIComponent(apiVersion)}`

@@ -50,6 +50,7 @@ function read(payload: unknown): Piece {
 export const gemini: Adapter = {
   name: 'Google Gemini',
   defaultModel: 'gemini-3.5-flash-lite',
+  keySource: 'aistudio.google.com/apikey',
   url: ({ model }) =>
     `https://generativelanguage.googleapis.com/v1beta/models/${encodeURIComponent(model)}:streamGenerateContent?alt=sse`,
   headers: (key) => ({ 'x-goog-api-key': key }),

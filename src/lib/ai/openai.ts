@@ -7,6 +7,7 @@ const API = 'https://api.openai.com/v1'
 export const openai: Adapter = {
   name: 'OpenAI',
   defaultModel: 'gpt-6-luna',
+  keySource: 'platform.openai.com/api-keys',
   url: () => `${API}/chat/completions`,
   headers: (key) => ({ Authorization: `Bearer ${key}` }),
   body: (call) =>

@@ -8,7 +8,7 @@ import { providerName } from './adapters'
 import { keyEndOf, parseApiKey } from './apiKey'
 import { ProviderError } from './errors'
 import type { Transport } from './exchange'
-import { createKeyRing } from './keyRing'
+import { createKeyRing, type KeyEntry } from './keyRing'
 import { createModels } from './model'
 import {
   connectionOf,
@@ -98,10 +98,20 @@ export function createProviders({ records, secrets, locks, preferences, transpor
     }
   }
 
+  async function readable(provider: ProviderId) {
+    const entry = await keys.read(provider)
+    return entry === 'unreadable' ? null : entry
+  }
+
+  async function keep(provider: ProviderId, entry: KeyEntry) {
+    await keys.write(provider, entry)
+    await settle(provider, {})
+  }
+
   async function keyFor({ provider, endpoint, model }: Connection) {
     const name = providerName(provider)
-    const entry = await keys.read(provider)
-    if (!entry || entry === 'unreadable') {
+    const entry = await readable(provider)
+    if (!entry) {
       await inTurn(provider, () => settle(provider))
       throw needsSetup(
         accountOf(provider).keyLost
@@ -160,27 +170,33 @@ export function createProviders({ records, secrets, locks, preferences, transpor
     /** Throws a FieldError for text that cannot be a key. */
     async saveKey(provider: ProviderId, typed: string) {
       const key = parseApiKey(typed)
-      await inTurn(provider, async () => {
-        await keys.write(provider, { key, endpoint: accountOf(provider).endpoint })
-        await settle(provider, {})
-      })
+      await inTurn(provider, () => keep(provider, { key, endpoint: accountOf(provider).endpoint }))
       const { active } = state.getState()
       if (!active || !accountOf(active).hasKey) await activate(provider)
     },
 
+    /** Resolves with the way to put the key back: providers show a key only once, so a slip must not cost it. */
     async removeKey(provider: ProviderId) {
-      await inTurn(provider, async () => {
+      const wasActive = state.getState().active === provider
+      const entry = await inTurn(provider, async () => {
+        const removed = await readable(provider)
         await keys.remove(provider)
         await settle(provider, { hasKey: false, keyLost: false })
+        return removed
       })
-      if (state.getState().active === provider) await activate(firstWithKey())
+      if (wasActive) await activate(firstWithKey())
+      if (!entry) return undefined
+      return async () => {
+        await inTurn(provider, () => keep(provider, entry))
+        if (wasActive) await activate(provider)
+      }
     },
 
     change: (provider: ProviderId, settings: Partial<ProviderSettings>) =>
       inTurn(provider, async () => {
-        const entry = await keys.read(provider)
+        const entry = await readable(provider)
         // A key that was saved before any endpoint belongs to the first one.
-        if (settings.endpoint && entry && entry !== 'unreadable' && !entry.endpoint)
+        if (settings.endpoint && entry && !entry.endpoint)
           await keys.write(provider, { ...entry, endpoint: settings.endpoint })
         await settle(provider, settings)
       }),
@@ -188,9 +204,8 @@ export function createProviders({ records, secrets, locks, preferences, transpor
     /** The reader's word that the saved key may go to this endpoint, the one that they were shown. */
     confirmEndpoint: (provider: ProviderId, endpoint: string) =>
       inTurn(provider, async () => {
-        const entry = await keys.read(provider)
-        if (entry && entry !== 'unreadable') await keys.write(provider, { ...entry, endpoint })
-        await settle(provider, {})
+        const entry = await readable(provider)
+        await (entry ? keep(provider, { ...entry, endpoint }) : settle(provider))
       }),
   }
 }

@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { ADAPTERS } from '@/lib/ai/adapters'
+import type { FieldName, ProviderForm } from '@/lib/ai/providerForm'
+import type { Account } from '@/lib/ai/providers'
+import { hasOwnEndpoint, type SettingName } from '@/lib/ai/providerSettings'
+import { showError } from '@/services/toasts'
+import { space } from '@/theme/metrics'
+import { TextField } from '../ui/TextField'
+
+export function ProviderFields({ form, account }: { form: ProviderForm; account: Account }) {
+  const { drafts, errors } = useStore(form.state)
+  const { name, defaultModel, keySource } = ADAPTERS[form.provider]
+  const isAzure = hasOwnEndpoint(form.provider)
+
+  const field = (field: FieldName, words: string) => ({
+    label: `${name} ${words}`,
+    error: errors[field],
+    onChangeText: (text: string) => form.type(field, text),
+    spellCheck: false,
+  })
+  const setting = (setting: SettingName, words: string) => ({
+    ...field(setting, words),
+    value: drafts[setting] ?? account[setting] ?? '',
+    onBlur: () => form.storeSettings().catch(showError),
+    autoComplete: 'off' as const,
+    frameStyle: styles.narrow,
+  })
+
+  return (
+    <View style={styles.fields}>
+      {isAzure && (
+        <>
+          <TextField
+            {...setting('endpoint', 'endpoint')}
+            caption="Endpoint"
+            placeholder="https://NAME.openai.azure.com"
+            hint="A deployment's target URI fills in the rest."
+            inputMode="url"
+            frameStyle={styles.wide}
+          />
+          <TextField
+            {...setting('deployment', 'deployment')}
+            caption="Deployment"
+            hint="The name that you gave it."
+          />
+        </>
+      )}
+      <TextField
+        {...field('key', 'API key')}
+        caption="API key"
+        value={drafts.key ?? ''}
+        placeholder={account.hasKey ? 'Paste a new key to replace it' : 'Paste your key'}
+        hint={drafts.key ? 'Not saved yet.' : `Get one at ${keySource}`}
+        secureTextEntry
+        // The one kind of masked field that password managers neither fill nor offer to keep.
+        autoComplete="one-time-code"
+        importantForAutofill="no"
+        onSubmitEditing={form.save}
+        frameStyle={styles.wide}
+      />
+      {isAzure ? (
+        <TextField {...setting('apiVersion', 'API version')} caption="API version" hint="Optional." />
+      ) : (
+        <TextField
+          {...setting('model', 'model')}
+          caption="Model"
+          placeholder={defaultModel}
+          hint="Leave it empty for the default."
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  wide: { flexGrow: 3, flexShrink: 1, flexBasis: 340 },
+  narrow: { flexGrow: 2, flexShrink: 1, flexBasis: 200 },
+})

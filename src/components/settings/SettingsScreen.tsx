@@ -1,0 +1,34 @@
+import { ScrollView, StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { READING_WIDTH, space } from '@/theme/metrics'
+import { Screen } from '../ui/Screen'
+import { AboutSection } from './AboutSection'
+import { LanguageSection } from './LanguageSection'
+import { ProviderSection } from './ProviderSection'
+
+export function SettingsScreen() {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Screen title="Settings">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, { paddingBottom: bottom + space.xxl }]}
+      >
+        <ProviderSection />
+        <LanguageSection />
+        <AboutSection />
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    gap: space.xxl,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xl,
+  },
+})
