@@ -1,9 +1,11 @@
 import { library } from './library'
 import { preferences } from './preferences'
+import { providers } from './providers'
 import { showError } from './toasts'
 
 /** Loads what the first screen needs. Tidying follows without holding it up. */
 export async function start() {
-  await Promise.all([preferences.load(), library.load()])
+  await Promise.all([preferences.load(), library.load(), providers.load()])
+  providers.checkKeys().catch(showError)
   library.sweep().catch(showError)
 }
