@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function'
 import { createStore } from 'zustand/vanilla'
 import { describeError } from '../errors'
 import type { PdfSource } from '../viewer/pdfEngine'
@@ -16,15 +17,15 @@ interface StageParts {
   /** Null if the reader would not give the password. */
   source: Promise<PdfSource | null>
   view(): { position: ReadingPosition; mode: ReaderMode }
-  /** For a failure that leaves the document readable. */
-  onError(error: unknown): void
+  /** Reading goes on, on the native surface. */
+  onTextUnavailable(error: unknown): void
 }
 
 /**
  * Puts a document on a surface. It moves from the native surface to the text surface at most once, and the
  * native one stays until the text one has drawn the page.
  */
-export function createStage({ text, native, source, view, onError }: StageParts) {
+export function createStage({ text, native, source, view, onTextUnavailable }: StageParts) {
   const state = createStore((): StageState => ({ status: 'opening' }))
   const publish = (next: StageState) => state.setState(next, true)
   let shown: Surface | null = null
@@ -61,12 +62,14 @@ export function createStage({ text, native, source, view, onError }: StageParts)
     return true
   }
 
+  /** The native surface needs no WebView, so a device can still read where the text surface cannot start. */
   function textFailed(error: unknown) {
     textShown = null
     if (ended) return false
-    if (shown && shown === native) onError(error)
-    else {
-      retireNative()
+    if (native && !isNativeRetired) {
+      onTextUnavailable(error)
+      startNative(native)
+    } else {
       shown = null
       publish({ status: 'failed', message: describeError(error) })
     }
@@ -83,6 +86,8 @@ export function createStage({ text, native, source, view, onError }: StageParts)
     void needText()
   }
 
+  const startNative = once((surface: Surface) => showOn(surface).catch(nativeFailed))
+
   const listeners = [
     native?.on('failed', nativeFailed),
     text.on('failed', ({ message }) => shown === text && textFailed(new Error(message))),
@@ -92,7 +97,7 @@ export function createStage({ text, native, source, view, onError }: StageParts)
     state,
     shown: () => shown,
     start(surface: 'native' | 'text') {
-      if (native && surface === 'native') showOn(native).catch(nativeFailed)
+      if (native && surface === 'native') startNative(native)
       else void needText()
     },
     /** Resolves to whether the text surface is showing the document. */

@@ -50,7 +50,10 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
     native: nativeSurface,
     source,
     view: () => ({ position: place.position(), mode: settings().readerMode }),
-    onError,
+    onTextUnavailable(error) {
+      onError(error)
+      if (settings().translateMode) commands.toggleTranslate()
+    },
   })
   const finder = createFinder(textSurface, stage.needText)
 

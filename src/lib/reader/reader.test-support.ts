@@ -1,0 +1,78 @@
+import { setImmediate } from 'node:timers/promises'
+import type { LibraryDocument } from '../library/document'
+import { sampleDocument } from '../library/document.test-support'
+import { createLibrary, positionOf } from '../library/library'
+import { createPreferences } from '../preferences'
+import { memoryFileStore, memoryRecords, memorySecretStore } from '../storage/memoryStores.test-support'
+import { createProcessLocks } from '../storage/processLocks'
+import { fakeTextSurface } from './fakeTextSurface.test-support'
+import { createNativeSurface } from './nativeSurface'
+import { createReader } from './reader'
+import type { VisitParts } from './visit'
+
+/** Lets everything that waits only on promises finish. */
+export const settle = () => setImmediate()
+
+interface Options {
+  onDevice?: boolean
+  document?: Partial<LibraryDocument>
+  sourceOf?: VisitParts['sourceOf']
+}
+
+/** A Reader over a real library that holds the 30-page documents "a" and "b". */
+export async function setUpReader({ onDevice, document, sourceOf }: Options = {}) {
+  const records = memoryRecords()
+  const files = memoryFileStore()
+  const library = createLibrary({ records, files, secrets: memorySecretStore(), locks: createProcessLocks() })
+  for (const id of ['a', 'b']) {
+    const fields = { id, fileUri: `${id}.pdf`, pageCount: 30, lastOpenedAt: null, ...document }
+    await library.add(id, async () => sampleDocument(fields))
+  }
+  const preferences = createPreferences(records)
+  const text = fakeTextSurface()
+  const native = createNativeSurface(files)
+  const errors: string[] = []
+  const links: string[] = []
+  const reader = createReader({
+    library,
+    preferences,
+    engine: { outline: async () => [] },
+    textSurface: text,
+    nativeSurface: onDevice ? native : null,
+    sourceOf: sourceOf ?? (async ({ fileUri, fileSize }) => ({ path: fileUri, size: fileSize })),
+    openLink: async (url) => links.push(url),
+    onError: (error) => errors.push((error as Error).message),
+  })
+  const visit = () => reader.state.getState().visit!
+
+  async function drawText() {
+    await settle()
+    text.finishDrawing()
+    await settle()
+  }
+
+  return {
+    ...{ library, preferences, text, native, errors, links, reader, visit, drawText },
+    stage: () => visit().stage.getState(),
+    wayBack: () => visit().place.state.getState().wayBack,
+    async saved(id = 'a') {
+      await settle()
+      return positionOf(library.find(id)!)
+    },
+    async openOnText(id = 'a') {
+      reader.open(id)
+      await drawText()
+    },
+    /** Reports as iOS does: loaded, then page 1, then the page that it was asked for. */
+    async openOnNative() {
+      reader.open('a')
+      await settle()
+      const view = native.connect()
+      view.loaded()
+      await settle()
+      view.pageChanged(1)
+      view.pageChanged(view.firstPage)
+      return view
+    },
+  }
+}
