@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla'
 import { untilAborted } from '../aborting'
 import type { AiModel, Prompt } from '../ai/types'
-import type { LibraryDocument } from '../library/document'
+import { sampleDocument } from '../library/document.test-support'
 import { createLibrary } from '../library/library'
 import type { DocumentText } from '../pdf/documentText'
 import type { KeyValueStore } from '../storage/keyValueStore'
@@ -14,25 +14,7 @@ import { stageLabel } from './progress'
 import { createSummaries } from './summaries'
 import { viewOf } from './view'
 
-export const PAPER: LibraryDocument = {
-  id: 'paper',
-  title: 'A Paper',
-  authors: [],
-  source: 'imported',
-  archiveId: null,
-  version: null,
-  fileUri: 'documents/paper.pdf',
-  fileSize: 1,
-  sha256: '',
-  needsPassword: false,
-  pageCount: 1,
-  lastPage: 1,
-  lastView: {},
-  bookmarked: false,
-  bookmarkedAt: null,
-  addedAt: '2027-01-06T00:00:00.000Z',
-  lastOpenedAt: null,
-}
+export const PAPER = sampleDocument()
 
 /** Paragraphs of 1,000 characters. Paragraph n is on page n. */
 export const textOf = (characters: number): DocumentText => ({
@@ -67,6 +49,7 @@ export function createHeldModel(name = 'a-model') {
   const model: AiModel = {
     provider: 'vendorA',
     name,
+    test: async () => {},
     complete(prompt, { signal }) {
       const { promise, resolve, reject } = Promise.withResolvers<string>()
       const part = /^Part \d+/.exec(prompt.user)?.[0].toLowerCase()
