@@ -3,9 +3,10 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 import { useIsWide } from '@/hooks/useIsWide'
 import { useKeepAwake } from '@/hooks/useKeepAwake'
-import { useReading } from '@/hooks/useReading'
+import { useReading, type Reading } from '@/hooks/useReading'
 import { reader } from '@/services/reader'
 import { useColors } from '@/theme/useColors'
+import { SummarySheet } from '../summary/SummarySheet'
 import { Bar } from './Bar'
 import { FindBar } from './FindBar'
 import { OutlinePanel } from './OutlinePanel'
@@ -39,12 +40,18 @@ export function ReaderLayer() {
           <View style={styles.row}>
             {reading && <OutlinePanel key={`outline ${id}`} visit={reading.visit} focused={focused} />}
             <PageArea reading={reading} />
+            {reading && <SummaryPanel key={`summary ${id}`} {...reading} focused={focused} />}
           </View>
         </View>
         {!wide && <Bar edge="bottom">{reading && <BottomTools {...reading} />}</Bar>}
       </SafeAreaView>
     </View>
   )
+}
+
+function SummaryPanel({ visit, document, focused }: Reading & { focused: boolean }) {
+  const isOpen = useStore(visit.panels, ({ open }) => open === 'summary')
+  return <SummarySheet document={document} visible={isOpen && focused} onClose={visit.closePanel} />
 }
 
 const styles = StyleSheet.create({

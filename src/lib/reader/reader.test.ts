@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { afterEach, describe, expect, test, vi } from 'vitest'
 import { settle, setUpReader } from './reader.test-support'
 
@@ -209,4 +209,18 @@ test('Find clears its marks on closing, and searches again on reopening', async 
     await settle()
   }
   expect(text.view.searches).toEqual(['', 'lane', 'lane previous', '', 'lane'])
+})
+
+test("closing the summary clears a source's highlight, but not a tapped paragraph's", async () => {
+  const { reader, text, visit, openOnText } = await setUpReader()
+  await openOnText()
+  const rects = [{ page: 3, x: 1, y: 2, width: 3, height: 4 }]
+  for (const tapped of [false, true]) {
+    visit().togglePanel('summary')
+    reader.showSource(rects)
+    await settle()
+    if (tapped) text.emit('tapped', { page: 3, result: { kind: 'paragraph' }, anchor: [] })
+    visit().closePanel()
+    expect(text.view.highlight).toEqual(tapped ? rects : [])
+  }
 })

@@ -57,6 +57,13 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
   })
   const finder = createFinder(textSurface, stage.needText)
 
+  let isSourceShown = false
+
+  function clearSource() {
+    if (isSourceShown) textSurface.highlight([])
+    isSourceShown = false
+  }
+
   function followLink({ url }: SurfaceEvents['linkPressed']) {
     if (mayLeaveApp(url)) parts.openLink(url).catch(() => onError(new Error("Couldn't open this link")))
     else onError(new Error('Only web and mail links can be opened'))
@@ -83,6 +90,9 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
     ...listenTo(textSurface),
     ...(nativeSurface ? listenTo(nativeSurface) : []),
     textSurface.on('found', finder.found),
+    panels.subscribe(clearSource),
+    // The tapped paragraph's highlight has taken its place.
+    textSurface.on('tapped', () => (isSourceShown = false)),
     finder.state.subscribe((now, before) => now.open && !before.open && place.mayBeLedAway()),
     preferences.state.subscribe(({ readerMode, translateMode }, before) => {
       if (readerMode !== before.readerMode) stage.shown()?.setMode(readerMode)
@@ -134,6 +144,7 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
       if (!(await stage.needText())) return
       place.mayBeLedAway()
       textSurface.highlight(rects, { reveal: true })
+      isSourceShown = true
     },
     savePositionNow: saver.flush,
     end() {
