@@ -3,9 +3,11 @@ import { createViewerClient } from '@/lib/viewer/viewerClient'
 import { fileStore } from '@/platform/fileStore'
 
 const outdatedMessage = Platform.select({
-  android: 'Android System WebView is too old to show PDFs. Update it in the Play Store, then reopen the app.',
+  android:
+    'Android System WebView is too old to show PDFs. Update it in the Play Store, then reopen the app.',
   ios: 'This device needs iOS or iPadOS 18 or later to show PDFs. Update it in Settings.',
-  default: 'This browser is too old to show PDFs. Update it to at least Chrome 125, Safari 18 or Firefox 125.',
+  default:
+    'This browser is too old to show PDFs. Update it to at least Chrome 125, Safari 18 or Firefox 125.',
 })
 
 export const {

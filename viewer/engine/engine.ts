@@ -36,7 +36,7 @@ async function coverOf(pdf: PDFDocumentProxy) {
   try {
     await page.render({ canvas, viewport }).promise
     // toBlob waits for idle time, which a hidden page is not given.
-    return toByteArray(canvas.toDataURL('image/jpeg', COVER.quality).split(',')[1]!) as Uint8Array<ArrayBuffer>
+    return toByteArray(canvas.toDataURL('image/jpeg', COVER.quality).split(',')[1]!)
   } finally {
     canvas.width = canvas.height = 0
   }
@@ -82,7 +82,10 @@ export function createEngine(documents: Documents, host: Host) {
       try {
         return await documents.use(source, ({ paragraphs, watch, ended }) =>
           watch(
-            paragraphs.readDocument({ signal: AbortSignal.any([cancellation.signal, ended]), onProgress: report }),
+            paragraphs.readDocument({
+              signal: AbortSignal.any([cancellation.signal, ended]),
+              onProgress: report,
+            }),
           ),
         )
       } finally {

@@ -1,7 +1,13 @@
 import { createParagraphFinder, type ParagraphFinder } from '../../src/lib/paragraphs'
 import { PdfError, type PdfSource } from '../../src/lib/viewer/pdfEngine'
 import type { Host } from '../host'
-import { getDocument, PasswordException, PasswordResponses, VerbosityLevel, type PDFDocumentProxy } from '../pdfjs'
+import {
+  getDocument,
+  PasswordException,
+  PasswordResponses,
+  VerbosityLevel,
+  type PDFDocumentProxy,
+} from '../pdfjs'
 import { EmbeddedDataFactory } from './embedded'
 import { chunkBytes, HostRanges } from './ranges'
 import type { WorkerPool } from './workers'
@@ -88,11 +94,16 @@ export function openDocument(source: PdfSource, host: Host, pool: WorkerPool) {
     if (!listening.signal.aborted) pool.giveBack(worker)
     stopWatching()
   }
-  const released = new Promise((resolve) => life.signal.addEventListener('abort', resolve)).then(release).catch(giveUp)
+  const released = new Promise((resolve) => life.signal.addEventListener('abort', resolve))
+    .then(release)
+    .catch(giveUp)
 
-  const opened = watch(task.promise).then(
-    (pdf): OpenDocument => ({ pdf, paragraphs: createParagraphFinder(pdf), watch, ended: life.signal }),
-  )
+  const opened = watch(task.promise).then((pdf): OpenDocument => ({
+    pdf,
+    paragraphs: createParagraphFinder(pdf),
+    watch,
+    ended: life.signal,
+  }))
   opened.catch((error) => life.abort(error))
 
   return {

@@ -36,7 +36,12 @@ export class Finder extends PDFFindController {
     }
     if (!isNew && !step) return this.tellCount()
     const type = isNew ? '' : 'again'
-    this.parts.eventBus.dispatch('find', { type, query, highlightAll: true, findPrevious: step === 'previous' })
+    this.parts.eventBus.dispatch('find', {
+      type,
+      query,
+      highlightAll: true,
+      findPrevious: step === 'previous',
+    })
   }
 
   /** Stops the search, which would otherwise read on to the last page. */
@@ -64,7 +69,11 @@ export class Finder extends PDFFindController {
     return super.match(...search)
   }
 
-  override scrollMatchIntoView({ element, pageIndex, matchIndex }: Parameters<PDFFindController['scrollMatchIntoView']>[0]) {
+  override scrollMatchIntoView({
+    element,
+    pageIndex,
+    matchIndex,
+  }: Parameters<PDFFindController['scrollMatchIntoView']>[0]) {
     const { pageIdx, matchIdx } = this.selected!
     if (!this._scrollMatches || !element || pageIndex !== pageIdx || matchIndex !== matchIdx) return
     this._scrollMatches = false

@@ -51,14 +51,18 @@ function layOutPaged({ view, sizes, page, coveredBelow, ...asked }: LayoutInput)
 
   function boxOf(number: number): PageBox {
     const size = sizes[number - 1]!
-    const scale = zoom * Math.min((view.width - 2 * margin) / size.width, (view.height - 2 * margin) / size.height)
+    const scale =
+      zoom * Math.min((view.width - 2 * margin) / size.width, (view.height - 2 * margin) / size.height)
     const [width, height] = [size.width * scale, size.height * scale]
     const centred = (room: number, length: number) => Math.max(margin, Math.round((room - length) / 2))
     return { x: centred(view.width, width), y: centred(view.height, height), width, height, scale }
   }
 
   const { x, y, width, height } = boxOf(page)
-  const content = { width: Math.floor(x + width + margin), height: Math.floor(y + height + margin + coveredBelow) }
+  const content = {
+    width: Math.floor(x + width + margin),
+    height: Math.floor(y + height + margin + coveredBelow),
+  }
   return { content, margin, zoom, boxOf, pageAt: () => page }
 }
 
@@ -68,7 +72,11 @@ function layOutContinuous({ view, sizes, page, coveredBelow, ...asked }: LayoutI
   const fit = Math.min(view.width - 2 * margin, WIDEST_FIT)
   const shapeOf = ({ width, height }: Size) => height / width
   const least = clamp(view.height / (MOST_PAGES_IN_VIEW * fit * shapeOf(sizes[page - 1]!)), ZOOM.least, 1)
-  const most = clamp(TALLEST_CONTENT / (fit * sizes.reduce((sum, size) => sum + shapeOf(size), 0)), 1, ZOOM.most)
+  const most = clamp(
+    TALLEST_CONTENT / (fit * sizes.reduce((sum, size) => sum + shapeOf(size), 0)),
+    1,
+    ZOOM.most,
+  )
   const zoom = clamp(asked.zoom, least, most)
   const width = fit * zoom
   const x = Math.max(margin, Math.round((view.width - width) / 2))

@@ -35,7 +35,9 @@ export function createPages({ document: { pdf, watch }, stage, content, services
 
   function choosePages() {
     const inView = stage.pagesInView()
-    const chosen = inView.toSorted((one, other) => Number(other === stage.page()) - Number(one === stage.page()))
+    const chosen = inView.toSorted(
+      (one, other) => Number(other === stage.page()) - Number(one === stage.page()),
+    )
     for (const neighbour of [inView.at(-1)! + 1, inView[0]! - 1]) {
       if (neighbour < 1 || neighbour > stage.pageCount || chosen.length >= MOST_PAGES) continue
       const pixels = [...chosen, neighbour].reduce((sum, page) => sum + pixelsOf(page), 0)

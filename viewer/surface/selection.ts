@@ -36,7 +36,10 @@ function* selectedRuns(range: Range, root: HTMLElement) {
 
 function boxAround(boxes: DOMRect[]) {
   const [x, y] = [Math.min(...boxes.map((box) => box.left)), Math.min(...boxes.map((box) => box.top))]
-  const [right, bottom] = [Math.max(...boxes.map((box) => box.right)), Math.max(...boxes.map((box) => box.bottom))]
+  const [right, bottom] = [
+    Math.max(...boxes.map((box) => box.right)),
+    Math.max(...boxes.map((box) => box.bottom)),
+  ]
   return { x, y, width: right - x, height: bottom - y }
 }
 
@@ -73,14 +76,20 @@ export function watchSelection(
   const reportLater = debounce(report, SETTLE_MS, { signal })
 
   // Cleared at once, so that the tap that cleared it is not undone a moment later.
-  document.addEventListener('selectionchange', () => (getSelection()?.isCollapsed ? clear() : reportLater()), { signal })
+  document.addEventListener(
+    'selectionchange',
+    () => (getSelection()?.isCollapsed ? clear() : reportLater()),
+    { signal },
+  )
   function clear() {
     if (!reported) return
     reported = null
     onSettled(null)
   }
 
-  root.addEventListener('pointerdown', ({ pointerType }) => (isDragging = pointerType !== 'touch'), { signal })
+  root.addEventListener('pointerdown', ({ pointerType }) => (isDragging = pointerType !== 'touch'), {
+    signal,
+  })
   for (const type of ['pointerup', 'pointercancel']) {
     window.addEventListener(
       type,

@@ -59,7 +59,8 @@ export function createStage({ scroller, content, sizes, signal, ...start }: Stag
   function scrollTo({ x, y }: Point) {
     const from = scrolled()
     // Setting the same position again would stop a fling.
-    if (Math.abs(from.x - x) >= 0.5 || Math.abs(from.y - y) >= 0.5) scroller.scrollTo(Math.round(x), Math.round(y))
+    if (Math.abs(from.x - x) >= 0.5 || Math.abs(from.y - y) >= 0.5)
+      scroller.scrollTo(Math.round(x), Math.round(y))
     known = scrolled()
   }
 
@@ -105,7 +106,12 @@ export function createStage({ scroller, content, sizes, signal, ...start }: Stag
 
   function inContent(rect: PageRect): ViewRect {
     const { x, y, scale } = layout.boxOf(rect.page)
-    return { x: x + rect.x * scale, y: y + rect.y * scale, width: rect.width * scale, height: rect.height * scale }
+    return {
+      x: x + rect.x * scale,
+      y: y + rect.y * scale,
+      width: rect.width * scale,
+      height: rect.height * scale,
+    }
   }
 
   /** How far to scroll along one axis. What is too long for the room shows its beginning. */

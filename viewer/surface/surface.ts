@@ -13,7 +13,9 @@ const LETTER = { width: 612, height: 792 }
 const SLOW_PAGE_MS = 1500
 
 const aborted = (signal: AbortSignal) =>
-  new Promise<void>((resolve) => (signal.aborted ? resolve() : signal.addEventListener('abort', () => resolve())))
+  new Promise<void>((resolve) =>
+    signal.aborted ? resolve() : signal.addEventListener('abort', () => resolve()),
+  )
 
 /** A damaged page is no reason to keep the reader from the others. */
 async function sizeOfPage({ pdf, watch, ended }: OpenDocument, number: number) {

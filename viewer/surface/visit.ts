@@ -53,7 +53,13 @@ export function startVisit({ document, scene, pageSize, emit, signal }: VisitPar
   const linkService = new StageLinks(eventBus, pdf, stage, emit)
   const findController = new Finder({ pdf, eventBus, linkService, stage, emit })
   signal.addEventListener('abort', () => findController.end())
-  const pages = createPages({ document, stage, content, services: { eventBus, linkService, findController }, signal })
+  const pages = createPages({
+    document,
+    stage,
+    content,
+    services: { eventBus, linkService, findController },
+    signal,
+  })
   const marks = createMarks(pages)
   const turning = createTurning(scroller, stage, signal)
   let translateMode = false
@@ -64,7 +70,8 @@ export function startVisit({ document, scene, pageSize, emit, signal }: VisitPar
     scroller,
     stage,
     (selected) => {
-      if (translateMode) emit('selected', selected && { ...selected, page: selected.rects[0]!.page, anchor: takeAnchor() })
+      if (translateMode)
+        emit('selected', selected && { ...selected, page: selected.rects[0]!.page, anchor: takeAnchor() })
     },
     signal,
   )
@@ -82,7 +89,9 @@ export function startVisit({ document, scene, pageSize, emit, signal }: VisitPar
     const number = ++lastTap
     const point = stage.pointAt(at)
     const reach = TAP_REACH / stage.boxOf(point.page).scale
-    const result = await watch(paragraphs.paragraphAt(point, reach)).catch(() => ({ found: 'pageWithoutText' }) as const)
+    const result = await watch(paragraphs.paragraphAt(point, reach)).catch(
+      () => ({ found: 'pageWithoutText' }) as const,
+    )
     if (number !== lastTap || !translateMode) return
     marks.set(nearestFirst(result.found === 'paragraph' ? result.paragraph.rects : [], point))
     emit('tapped', { page: point.page, result, anchor: takeAnchor() })
@@ -99,7 +108,9 @@ export function startVisit({ document, scene, pageSize, emit, signal }: VisitPar
 
   function highlight({ rects, reveal, coveredBelow }: Highlight) {
     // The part that was tapped stays first when the app hands the same paragraph back.
-    const isSame = rects.length === marks.rects().length && rects.every((rect) => marks.rects().some((each) => isEqual(each, rect)))
+    const isSame =
+      rects.length === marks.rects().length &&
+      rects.every((rect) => marks.rects().some((each) => isEqual(each, rect)))
     if (!isSame) marks.set(rects.filter(({ page }) => page <= stage.pageCount))
     stage.setCoveredBelow(coveredBelow)
     const [first] = marks.rects()

@@ -19,7 +19,8 @@ export function listenForZoom(scroller: HTMLElement, stage: Stage, signal: Abort
   let isPinching = false
 
   function zoomBy(factor: number, from: Point, to = from) {
-    if (!grip || Math.hypot(grip.at.x - from.x, grip.at.y - from.y) > 1) grip = { point: stage.pointAt(from), at: from }
+    if (!grip || Math.hypot(grip.at.x - from.x, grip.at.y - from.y) > 1)
+      grip = { point: stage.pointAt(from), at: from }
     const { point } = grip
     stage.zoomTo(stage.zoom() * factor, point, to)
     grip = { point, at: to }
@@ -36,7 +37,8 @@ export function listenForZoom(scroller: HTMLElement, stage: Stage, signal: Abort
   scroller.addEventListener(
     'touchstart',
     ({ touches: [one, other] }) => {
-      if (one && other) midpoint = { x: (one.clientX + other.clientX) / 2, y: (one.clientY + other.clientY) / 2 }
+      if (one && other)
+        midpoint = { x: (one.clientX + other.clientX) / 2, y: (one.clientY + other.clientY) / 2 }
     },
     { passive: true, signal },
   )
@@ -69,5 +71,6 @@ export function listenForZoom(scroller: HTMLElement, stage: Stage, signal: Abort
     if (type === 'gesturechange' && !isPinching) zoomBy(scale / gestureScale, { x: clientX, y: clientY })
     gestureScale = scale
   }
-  for (const type of ['gesturestart', 'gesturechange']) scroller.addEventListener(type, followGesture, { signal })
+  for (const type of ['gesturestart', 'gesturechange'])
+    scroller.addEventListener(type, followGesture, { signal })
 }

@@ -19,7 +19,7 @@ async function readPage() {
 
 /** The page goes in as text, so the WebView needs no access to files at all. */
 export function ViewerFrame() {
-  const webView = useRef<WebView>(null)
+  const webView = useRef<WebView<object>>(null)
   const receive = useRef<(message: unknown) => void>(null)
   const [source, setSource] = useState<{ html: string; baseUrl: string }>()
 
@@ -32,7 +32,7 @@ export function ViewerFrame() {
 
   if (!source) return null
   return (
-    <WebView
+    <WebView<object>
       ref={webView}
       testID="viewer"
       source={source}

@@ -4,7 +4,7 @@ import { pageRectSchema } from '../pdf/geometry'
 import { outlineEntrySchema, pdfFactsSchema, pdfSourceSchema } from './pdfEngine'
 import { readerModeSchema, readingPositionSchema, scrollStepSchema, surfaceEventSchemas } from './textSurface'
 
-const bytes = z.instanceof(Uint8Array)
+const bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array)
 const nothing = z.void()
 
 const themeSchema = z.object({ scheme: z.enum(['light', 'dark']), desk: z.string(), accent: z.string() })
@@ -52,7 +52,10 @@ export const viewerCalls = {
   setMode: { input: readerModeSchema, output: nothing },
   setTranslateMode: { input: z.boolean(), output: nothing },
   highlight: { input: highlightSchema, output: nothing },
-  find: { input: z.object({ query: z.string(), step: z.enum(['next', 'previous']).optional() }), output: nothing },
+  find: {
+    input: z.object({ query: z.string(), step: z.enum(['next', 'previous']).optional() }),
+    output: nothing,
+  },
 }
 
 const byteRangeSchema = z.object({ begin: z.int().nonnegative(), end: z.int().positive() })
@@ -60,7 +63,10 @@ export type ByteRange = z.infer<typeof byteRangeSchema>
 
 /** What the viewer asks of the app. */
 export const hostCalls = {
-  readRanges: { input: z.object({ path: z.string(), ranges: z.array(byteRangeSchema) }), output: z.array(bytes) },
+  readRanges: {
+    input: z.object({ path: z.string(), ranges: z.array(byteRangeSchema) }),
+    output: z.array(bytes),
+  },
   progress: { input: z.object({ job: z.int(), pagesDone: z.int(), pageCount: z.int() }), output: nothing },
   /** The event is checked against its name's schema in `surfaceEventSchemas`. */
   surfaceEvent: {

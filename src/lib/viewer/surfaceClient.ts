@@ -76,7 +76,9 @@ export function createSurfaceClient(link: ViewerLink, { lend }: LentFiles) {
   const remember: { [Name in keyof TextSurfaceEvents]?: (event: TextSurfaceEvents[Name]) => void } = {
     moved: (position) => change({ position }),
     tapped: ({ result }) =>
-      change({ highlight: { ...NO_HIGHLIGHT, rects: result.found === 'paragraph' ? result.paragraph.rects : [] } }),
+      change({
+        highlight: { ...NO_HIGHLIGHT, rects: result.found === 'paragraph' ? result.paragraph.rects : [] },
+      }),
   }
 
   const surfaceEvent: Handlers<typeof hostCalls>['surfaceEvent'] = ({ name, ...message }) => {

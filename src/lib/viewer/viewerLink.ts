@@ -58,7 +58,7 @@ export function createViewerLink({ handlers, outdatedMessage, onConnected, onSto
   }
 
   async function runUntilAnswered<Result>(work: (viewer: Viewer) => Promise<Result>) {
-    for (let deaths = 0; deaths < 2 && !state.getState().stopped; ) {
+    for (let deaths = 0; deaths < 2 && !state.getState().stopped;) {
       const { generation } = state.getState()
       const hasDied = () => state.getState().generation !== generation
       if (!viewer) await arrival.promise
