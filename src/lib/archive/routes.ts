@@ -18,8 +18,9 @@ export function archiveRouteFor(link: string): string {
   const target = link.replace(SCHEME, '').replace(/^\/+/, '')
   // An ordinary launch arrives as the bare scheme.
   if (target === '') return '/'
-  const [path = '', query] = target.split(/[?#]/)
-  const parameters = [...new URLSearchParams(query).values()]
-  const identifier = [path, ...parameters].map(parseIdentifier).find(Boolean)
+  const [path, query = ''] = target.replace(/#.*/, '').split('?')
+  // Unlike decodeURIComponent, this never throws on a broken escape.
+  const pieces = [...new URLSearchParams(`path=${path}&${query}`).values()]
+  const identifier = pieces.map(parseIdentifier).find(Boolean)
   return identifier ? withId('/archive/link', identifier) : '/archive/link'
 }

@@ -1,0 +1,82 @@
+import { once } from 'node:events'
+import { createServer } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import { errorFeed, feedOf, type ListedPaper } from './feeds'
+import { feedReply, pdfReply, webPageReply, type Reply } from './replies'
+
+export interface ReceivedRequest {
+  url: URL
+  receivedAt: number
+  /** When the reply was complete or the connection closed. */
+  endedAt?: number
+}
+
+const CLAUSE = /(cat|all):("[^"]+"|[^\s"()*?]+)/g
+
+/** Understands only clauses that are joined by AND, and gives null for anything else. */
+function search(papers: ListedPaper[], expression: string) {
+  const clauses = [...expression.matchAll(CLAUSE)]
+  if (clauses.map(([clause]) => clause).join(' AND ') !== expression) return null
+  return papers.filter(({ title, abstract, authors, categories }) =>
+    clauses.every(([, field, term = '']) =>
+      field === 'cat'
+        ? categories.includes(term)
+        : [title, abstract, ...authors].join(' ').toLowerCase().includes(term.replaceAll('"', '')),
+    ),
+  )
+}
+
+function lookUp(papers: ListedPaper[], identifier: string) {
+  const [, archiveId, version] = /^(.+?)(?:v(\d+))?$/.exec(identifier) ?? []
+  return papers
+    .filter((paper) => paper.archiveId === archiveId && Number(version ?? 1) <= paper.version)
+    .map((paper) => ({ ...paper, version: Number(version ?? paper.version) }))
+}
+
+function answerQuery(papers: ListedPaper[], parameters: URLSearchParams) {
+  const identifier = parameters.get('id_list')
+  const found = identifier ? lookUp(papers, identifier) : search(papers, parameters.get('search_query') ?? '')
+  if (!found) return feedReply(errorFeed('The query is malformed'), 400)
+  const start = Number(parameters.get('start'))
+  return feedReply(feedOf(found.slice(start, start + Number(parameters.get('max_results'))), found.length))
+}
+
+export type ArxivStandIn = Awaited<ReturnType<typeof startArxivStandIn>>
+
+/** Answers `/api/query` and `/pdf/ID` for `papers`, which all have the same PDF. Like arXiv's API, it sends no CORS header. */
+export async function startArxivStandIn(papers: ListedPaper[], pdf: Buffer) {
+  const requests: ReceivedRequest[] = []
+  /** Replies for the next requests, in place of the usual ones. */
+  const next = { queries: [] as Reply[], pdfs: [] as Reply[] }
+
+  function replyTo({ pathname, searchParams }: URL) {
+    if (pathname === '/api/query') return next.queries.shift() ?? answerQuery(papers, searchParams)
+    const exists = lookUp(papers, pathname.replace('/pdf/', '')).length > 0
+    return next.pdfs.shift() ?? (exists ? pdfReply(pdf) : webPageReply(404))
+  }
+
+  const server = createServer((request, response) => {
+    const received: ReceivedRequest = { url: new URL(request.url!, url), receivedAt: Date.now() }
+    requests.push(received)
+    response.once('close', () => (received.endedAt = Date.now()))
+    replyTo(received.url)(response)
+  })
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`
+
+  return {
+    url,
+    requests,
+    next,
+    /** Each request as its query, its identifier or the path of its PDF. */
+    asked: () =>
+      requests.map(
+        ({ url: { searchParams, pathname } }) =>
+          searchParams.get('search_query') ?? searchParams.get('id_list') ?? pathname,
+      ),
+    async close() {
+      server.closeAllConnections()
+      await once(server.close(), 'close')
+    },
+  }
+}

@@ -1,0 +1,64 @@
+import { openURL } from 'expo-linking'
+import { StyleSheet, View } from 'react-native'
+import type { Download } from '@/lib/archive/downloads'
+import { previousVersion } from '@/lib/archive/identifier'
+import { abstractPageUrl } from '@/lib/archive/routes'
+import { showError } from '@/services/toasts'
+import { space, TOUCH_TARGET } from '@/theme/metrics'
+import { Banner } from '../ui/Banner'
+import { Button } from '../ui/Button'
+import { ProgressBar } from '../ui/ProgressBar'
+import { Spinner } from '../ui/Spinner'
+import { Text } from '../ui/Text'
+import type { PaperDownload } from './useDownload'
+
+const LABEL = 'Download progress'
+const inMegabytes = (bytes: number) => (bytes / 1e6).toFixed(1)
+
+function describe(download: Download) {
+  if (download.state === 'importing') return 'Adding to your library…'
+  if (download.state !== 'downloading') return 'Waiting for arXiv…'
+  const { bytes, total } = download
+  return `${inMegabytes(bytes)}${total ? ` of ${inMegabytes(total)}` : ''} MB`
+}
+
+/** Progress with Cancel, or why the download failed. */
+export function DownloadStatus({ download, downloadOrOpen, cancel }: PaperDownload) {
+  if (!download) return null
+
+  if (download.state === 'failed') {
+    const { paper, failure } = download
+    const earlier = previousVersion(paper)
+    return (
+      <Banner tone="error" message={failure.message} detail={failure.detail}>
+        {failure.kind === 'noPdf' && (
+          <>
+            {earlier && (
+              <Button label={`Download ${earlier.version}`} onPress={() => downloadOrOpen(earlier)} />
+            )}
+            <Button label="View on arXiv" onPress={() => openURL(abstractPageUrl(paper)).catch(showError)} />
+          </>
+        )}
+      </Banner>
+    )
+  }
+
+  const fraction = download.state === 'downloading' && download.total ? download.bytes / download.total : null
+  return (
+    <View style={styles.row}>
+      {fraction === null && <Spinner label={LABEL} />}
+      <View style={styles.progress}>
+        {fraction !== null && <ProgressBar label={LABEL} fraction={fraction} />}
+        <Text variant="caption" color="muted">
+          {describe(download)}
+        </Text>
+      </View>
+      {download.state !== 'importing' && <Button label="Cancel" look="quiet" onPress={cancel} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
+  progress: { flex: 1, gap: space.xs },
+})

@@ -1,0 +1,35 @@
+import { FlatList } from 'react-native'
+import type { Query } from '@/lib/archive/query'
+import { EmptyState } from '../ui/EmptyState'
+import { useScrollingColumn } from './column'
+import { PaperRow } from './PaperRow'
+import { Loading, RequestFailure } from './RequestStatus'
+import { useListing } from './useListing'
+
+interface Props {
+  query: Query
+  /** What to try when nothing is found. */
+  advice: string
+}
+
+export function PaperList({ query, advice }: Props) {
+  const { entries, isLoading, failure, outdatedBy, loadMore, retry } = useListing(query)
+  return (
+    <FlatList
+      data={entries}
+      keyExtractor={({ archiveId }) => archiveId}
+      renderItem={({ item }) => <PaperRow entry={item} />}
+      ListHeaderComponent={<RequestFailure failure={outdatedBy} hasSaved onRetry={retry} />}
+      ListEmptyComponent={
+        isLoading || failure ? undefined : (
+          <EmptyState icon="documents-outline" title="No papers found" message={advice} />
+        )
+      }
+      ListFooterComponent={isLoading ? <Loading /> : <RequestFailure failure={failure} onRetry={retry} />}
+      onEndReached={loadMore}
+      onEndReachedThreshold={0.5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useScrollingColumn()}
+    />
+  )
+}

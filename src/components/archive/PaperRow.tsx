@@ -1,0 +1,72 @@
+import { router } from 'expo-router'
+import { memo, type PropsWithChildren } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { ArchiveEntry } from '@/lib/archive/feed'
+import { formatIdentifier, type Identifier } from '@/lib/archive/identifier'
+import { paperRoute } from '@/lib/archive/routes'
+import { submissionDay } from '@/lib/archive/submissionDay'
+import { shortAuthors } from '@/lib/wording'
+import { space } from '@/theme/metrics'
+import { useColors } from '@/theme/useColors'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+import { DownloadButton } from './DownloadButton'
+import { DownloadStatus } from './DownloadStatus'
+import { useDownload } from './useDownload'
+
+interface RowProps extends PropsWithChildren {
+  paper: Identifier
+  /** A tap goes straight to the Reader, past the paper's detail, when the library has the paper. */
+  prefersLibrary?: boolean
+}
+
+function Row({ paper, prefersLibrary, children }: RowProps) {
+  const download = useDownload(paper)
+  const open = () =>
+    prefersLibrary && download.document ? download.downloadOrOpen() : router.navigate(paperRoute(paper))
+  return (
+    <View style={[styles.row, { borderColor: useColors().border }]}>
+      <View style={styles.line}>
+        <Touchable onPress={open} style={styles.words}>
+          {children}
+        </Touchable>
+        <DownloadButton {...download} />
+      </View>
+      <DownloadStatus {...download} />
+    </View>
+  )
+}
+
+export const PaperRow = memo(function PaperRow({ entry }: { entry: ArchiveEntry }) {
+  return (
+    <Row paper={entry}>
+      <Text variant="paperTitle">{entry.title}</Text>
+      <Text variant="caption">{shortAuthors(entry.authors)}</Text>
+      <Text variant="caption" color="muted">
+        {submissionDay(entry)} · {formatIdentifier(entry)}
+      </Text>
+    </Row>
+  )
+})
+
+export function OpenPaperRow({ paper }: { paper: Identifier }) {
+  return (
+    <Row paper={paper} prefersLibrary>
+      <Text variant="title" color="accentStrong">
+        Open paper {formatIdentifier(paper)}
+      </Text>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.sm, paddingVertical: 14, borderBottomWidth: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.lg,
+    rowGap: space.sm,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, justifyContent: 'center', gap: space.xs },
+})

@@ -1,0 +1,33 @@
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useRef } from 'react'
+import { useStore } from 'zustand'
+import type { Identifier } from '@/lib/archive/identifier'
+import { awaitPaper, downloadOrOpen, downloads, findInLibrary } from '@/services/archive'
+import { library } from '@/services/library'
+
+export type PaperDownload = ReturnType<typeof useDownload>
+
+/** With `fillsScreen`, the paper opens on arrival even if its download was started on another screen. */
+export function useDownload(paper: Identifier, { fillsScreen = false } = {}) {
+  const { archiveId } = paper
+  const isInView = useRef(false)
+  useFocusEffect(
+    useCallback(() => {
+      isInView.current = true
+      if (fillsScreen) awaitPaper(archiveId, () => isInView.current)
+      return () => void (isInView.current = false)
+    }, [archiveId, fillsScreen]),
+  )
+
+  const document = useStore(library.state, () => findInLibrary(archiveId))
+  const download = useStore(downloads.state, ({ byArchiveId }) => byArchiveId.get(archiveId))
+  return {
+    document,
+    download: document ? undefined : download,
+    downloadOrOpen(wanted = paper) {
+      awaitPaper(archiveId, () => isInView.current)
+      void downloadOrOpen(wanted)
+    },
+    cancel: () => downloads.cancel(archiveId),
+  }
+}

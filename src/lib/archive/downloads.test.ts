@@ -1,0 +1,80 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import { pause } from '../aborting'
+import type { LibraryDocument } from '../library/document'
+import { createComputer, settled } from './archive.test-support'
+import { createDownloads } from './downloads'
+
+beforeEach(() => void vi.useFakeTimers())
+afterEach(() => void vi.useRealTimers())
+
+const PAPER = { archiveId: '2101.00001', version: null }
+const DOCUMENT = { id: 'document' } as LibraryDocument
+
+/** A download of unknown length that brings a megabyte after each of `waits`. */
+function setUp(waits: number[]) {
+  const file = { name: 'paper.pdf', size: 1, copyTo: vi.fn(), discard: vi.fn(async () => {}) }
+  const parts = {
+    largestFileBytes: 5e6,
+    findInLibrary: vi.fn<() => LibraryDocument | undefined>(),
+    importFile: vi.fn(async () => DOCUMENT),
+  }
+  const transfer = { begun: 0, bytes: 0 }
+  const downloads = createDownloads({
+    ...parts,
+    ...createComputer().openApp(),
+    connection: {
+      async downloadPdf(_paper, signal, onProgress) {
+        transfer.begun++
+        for (const wait of waits) {
+          await pause(wait, signal)
+          onProgress({ bytes: (transfer.bytes += 1e6), total: null })
+        }
+        return file
+      },
+    },
+  })
+  const listed = () => downloads.state.getState().byArchiveId.get(PAPER.archiveId)
+  return { ...parts, downloads, file, transfer, listed }
+}
+
+test('a slow download goes on while bytes arrive, and a second tap starts no other', async () => {
+  const { downloads, transfer, listed } = setUp([25_000, 25_000, 25_000])
+  expect(await settled(Promise.all([downloads.start(PAPER), downloads.start(PAPER)]))).toEqual([
+    DOCUMENT,
+    null,
+  ])
+  expect(transfer.begun).toBe(1)
+  expect(listed()).toBeUndefined()
+})
+
+test('a stalled download fails, and is listed with the version to retry', async () => {
+  const { downloads, listed } = setUp([1000, 31_000])
+  await expect(settled(downloads.start(PAPER))).rejects.toMatchObject({ kind: 'busy' })
+  expect(listed()).toMatchObject({ state: 'failed', paper: { version: 'v1' } })
+})
+
+test('a download of unknown length stops as it passes the limit', async () => {
+  const { downloads, transfer, importFile } = setUp(Array(50).fill(100))
+  await expect(settled(downloads.start(PAPER))).rejects.toMatchObject({ detail: 'The limit is 5 MB.' })
+  expect(transfer.bytes).toBe(6e6)
+  expect(importFile).not.toHaveBeenCalled()
+})
+
+test('a download that is cancelled while queued is never sent', async () => {
+  const { downloads, transfer, listed } = setUp([100])
+  const outcome = downloads.start(PAPER)
+  await vi.advanceTimersByTimeAsync(1000)
+  expect(listed()).toEqual({ state: 'queued' })
+  downloads.cancel(PAPER.archiveId)
+  expect(await settled(outcome)).toBeNull()
+  expect([transfer.begun, listed()]).toEqual([0, undefined])
+})
+
+test('a paper that another tab added meanwhile is not added twice', async () => {
+  const { downloads, file, findInLibrary, importFile } = setUp([100])
+  const outcome = downloads.start(PAPER)
+  findInLibrary.mockReturnValue(DOCUMENT)
+  expect(await settled(outcome)).toBe(DOCUMENT)
+  expect(importFile).not.toHaveBeenCalled()
+  expect(file.discard).toHaveBeenCalled()
+})

@@ -1,0 +1,49 @@
+import { createArchiveClient } from '@/lib/archive/client'
+import { createDownloads } from '@/lib/archive/downloads'
+import { formatIdentifier, type Identifier } from '@/lib/archive/identifier'
+import { createRequestQueue } from '@/lib/archive/requestQueue'
+import { describeError } from '@/lib/errors'
+import { arxivConnection as connection } from '@/platform/arxiv'
+import { fileStore } from '@/platform/fileStore'
+import { locks } from '@/platform/locks'
+import { importer, library } from './library'
+import { openReader } from './navigation'
+import { network } from './network'
+import { records } from './storage'
+import { showError, showSuccess } from './toasts'
+
+const queue = createRequestQueue({ locks, records, isOnline: () => network.getState().online })
+
+export const archive = createArchiveClient({ connection, queue, records })
+
+/** In whichever version the library has it. */
+export const findInLibrary = (archiveId: string) =>
+  [...library.state.getState().documents.values()].find((document) => document.archiveId === archiveId)
+
+export const downloads = createDownloads({
+  client: archive,
+  queue,
+  connection,
+  largestFileBytes: fileStore.largestFileBytes,
+  findInLibrary,
+  importFile: importer.importFile,
+})
+
+let awaited: { archiveId: string; isInView(): boolean } | undefined
+
+/** Names the one paper that opens when it arrives, provided that the reader is still looking at it. */
+export function awaitPaper(archiveId: string, isInView: () => boolean) {
+  awaited = { archiveId, isInView }
+}
+
+export async function downloadOrOpen(paper: Identifier) {
+  const isAwaited = () => awaited?.archiveId === paper.archiveId && awaited.isInView()
+  try {
+    const document = await downloads.start(paper)
+    if (document && isAwaited()) openReader(document.id)
+    else if (document) showSuccess(`Added to your library: ${document.title}`)
+  } catch (error) {
+    if (isAwaited()) return
+    showError(new Error(`Couldn't download ${formatIdentifier(paper)}: ${describeError(error)}`))
+  }
+}
