@@ -1,3 +1,4 @@
+import { arxivConnection } from '@/platform/arxiv'
 import { library } from './library'
 import { preferences } from './preferences'
 import { providers } from './providers'
@@ -8,4 +9,5 @@ export async function start() {
   await Promise.all([preferences.load(), library.load(), providers.load()])
   providers.checkKeys().catch(showError)
   library.sweep().catch(showError)
+  arxivConnection.removeLeftovers().catch(showError)
 }
