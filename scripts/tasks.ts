@@ -1,7 +1,7 @@
 import { parseOptions } from '../desktop/options'
 import { ensureChromium } from './browser'
 import { buildAll, buildAssets, buildLauncher, LAUNCHER } from './build'
-import { restoreManifest, slimManifest } from './manifest'
+import { isGitInstall, restoreManifest, slimManifest, undoGlobalLink } from './packaging'
 import { exitWith, run } from './setup/commands.mjs'
 import { applyPatches } from './setup/dependencies.mjs'
 import { script, tool } from './tools'
@@ -49,6 +49,9 @@ const TASKS: Record<string, (args: string[]) => Promise<void>> = {
   async prepare() {
     await applyPatches()
     await buildAll()
+    if (!isGitInstall) return
+    slimManifest()
+    undoGlobalLink()
   },
 
   async prepack() {
