@@ -16,6 +16,10 @@ export class StageLinks extends PDFLinkService {
     this.setDocument(pdf)
   }
 
+  override get isInPresentationMode() {
+    return false
+  }
+
   override get page() {
     return this.stage.page()
   }
