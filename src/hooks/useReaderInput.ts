@@ -4,7 +4,7 @@ import { commandFor } from '@/lib/reader/keys'
 import type { Visit } from '@/lib/reader/visit'
 import type { KeyPress } from '@/lib/viewer/textSurface'
 import { useHardwareKeys } from '@/platform/hardwareKeys'
-import { textSurface } from '@/services/absentSurface'
+import { textSurface } from '@/services/viewer'
 import { useIsSheetOpen } from './useSheetTurn'
 import { useIsTyping } from './useTyping'
 

@@ -16,7 +16,10 @@ export interface HardwareKeys {
 const FOCUS_SETTLES_MS = 300
 
 /** A letter's code is its place on a US keyboard. Android gives no character while Ctrl is held. */
-const nameOf = ({ key, character }: KeyEvent) => (key.startsWith('Key') ? character || key.slice(3) : key)
+function nameOf({ key, character }: KeyEvent) {
+  if (key.startsWith('Key')) return character || key.slice('Key'.length)
+  return key === 'Space' ? ' ' : key
+}
 
 /**
  * expo-key-event listens by taking focus, and is deaf once anything else has had it. So it stops whenever a

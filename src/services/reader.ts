@@ -5,8 +5,7 @@ import { fileStore } from '@/platform/fileStore'
 import { library, sourceOf } from './library'
 import { preferences } from './preferences'
 import { showError } from './toasts'
-import { textSurface } from './absentSurface'
-import { pdfEngine } from './viewer'
+import { pdfEngine, textSurface } from './viewer'
 
 export const nativeSurface = createNativeSurface(fileStore)
 

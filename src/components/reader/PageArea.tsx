@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 import { useStage, type Reading } from '@/hooks/useReading'
 import { reader } from '@/services/reader'
 import { useColors } from '@/theme/useColors'
+import { ViewerHost } from '../viewer/ViewerHost'
 import { NativePages } from './NativePages'
 import { Opening, Unavailable } from './Notices'
 import { unseen } from './unseen'
@@ -17,7 +18,9 @@ export function PageArea({ reading }: { reading: Reading | null }) {
 
   return (
     <View style={[styles.area, { backgroundColor: desk }]}>
-      <View {...unseen(!isOnText)} style={StyleSheet.absoluteFill}></View>
+      <View {...unseen(!isOnText)} style={StyleSheet.absoluteFill}>
+        <ViewerHost />
+      </View>
       <NativePages />
       {reading && stage?.status === 'showing' && <WayBack place={reading.visit.place} />}
       {stage?.status === 'opening' && <Opening />}

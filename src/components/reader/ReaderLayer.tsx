@@ -7,6 +7,7 @@ import { useReading, type Reading } from '@/hooks/useReading'
 import { reader } from '@/services/reader'
 import { useColors } from '@/theme/useColors'
 import { SummarySheet } from '../summary/SummarySheet'
+import { FirstUseSheet } from '../translation/FirstUseSheet'
 import { Bar } from './Bar'
 import { FindBar } from './FindBar'
 import { OutlinePanel } from './OutlinePanel'
@@ -45,6 +46,7 @@ export function ReaderLayer() {
         </View>
         {!wide && <Bar edge="bottom">{reading && <BottomTools {...reading} />}</Bar>}
       </SafeAreaView>
+      <FirstUseSheet />
     </View>
   )
 }

@@ -1,14 +1,22 @@
-import type { KeyPress } from '../viewer/textSurface'
+import type { KeyPress, ScrollStep } from '../viewer/textSurface'
 
 export type ReaderCommand =
-  'nextPage' | 'previousPage' | 'firstPage' | 'lastPage' | 'find' | 'closeFind' | 'toggleTranslate'
+  | ScrollStep
+  | 'nextPage'
+  | 'previousPage'
+  | 'firstPage'
+  | 'lastPage'
+  | 'find'
+  | 'closeFind'
+  | 'toggleTranslate'
 
 const PLAIN_KEYS = new Map<string, ReaderCommand>([
   ['arrowright', 'nextPage'],
-  ['arrowdown', 'nextPage'],
+  ['arrowdown', 'lineDown'],
+  [' ', 'screenDown'],
   ['pagedown', 'nextPage'],
   ['arrowleft', 'previousPage'],
-  ['arrowup', 'previousPage'],
+  ['arrowup', 'lineUp'],
   ['pageup', 'previousPage'],
   ['home', 'firstPage'],
   ['end', 'lastPage'],
@@ -24,7 +32,7 @@ const COMMAND_KEYS = new Map<string, ReaderCommand>([
 
 /** Null for a key that the Reader leaves alone. With Shift, the arrows extend a selection. */
 export function commandFor({ key, command, shift }: KeyPress): ReaderCommand | null {
-  if (shift) return null
+  if (shift) return key === ' ' ? 'screenUp' : null
   return (command ? COMMAND_KEYS : PLAIN_KEYS).get(key.toLowerCase()) ?? null
 }
 

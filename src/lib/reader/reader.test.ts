@@ -219,7 +219,7 @@ test("closing the summary clears a source's highlight, but not a tapped paragrap
     visit().togglePanel('summary')
     reader.showSource(rects)
     await settle()
-    if (tapped) text.emit('tapped', { page: 3, result: { kind: 'paragraph' }, anchor: [] })
+    if (tapped) text.emit('tapped', { page: 3, result: { found: 'paragraph' }, anchor: [] })
     visit().closePanel()
     expect(text.view.highlight).toEqual(tapped ? rects : [])
   }

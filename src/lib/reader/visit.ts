@@ -4,7 +4,7 @@ import { positionOf, type Library } from '../library/library'
 import type { PageRect } from '../pdf/geometry'
 import type { Preferences } from '../preferences'
 import type { PdfEngine, PdfSource } from '../viewer/pdfEngine'
-import type { TextSurface } from '../viewer/textSurface'
+import type { ScrollStep, TextSurface } from '../viewer/textSurface'
 import { createFinder } from './finder'
 import type { ReaderCommand } from './keys'
 import { mayLeaveApp } from './links'
@@ -105,7 +105,15 @@ export function startVisit(document: LibraryDocument, parts: VisitParts) {
   textSurface.setTranslateMode(settings().translateMode)
   stage.start(settings().translateMode ? 'text' : 'native')
 
+  /** The native surface can only be sent to a page. */
+  const scroll = (step: ScrollStep, pages: 1 | -1) => () =>
+    stage.shown() === textSurface ? textSurface.scroll(step) : place.turn(pages)
+
   const commands: Record<ReaderCommand, () => void> = {
+    lineDown: scroll('lineDown', 1),
+    lineUp: scroll('lineUp', -1),
+    screenDown: scroll('screenDown', 1),
+    screenUp: scroll('screenUp', -1),
     nextPage: () => place.turn(1),
     previousPage: () => place.turn(-1),
     firstPage: () => place.jumpTo({ page: 1 }),
