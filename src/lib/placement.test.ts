@@ -23,8 +23,8 @@ const isInside = ({ x, y, width, height }: ViewRect, frame: Size) =>
   x >= 0 && y >= -1e-6 && x + width <= frame.width + 1e-6 && y + height <= frame.height + 1e-6
 
 describe('placePopover', () => {
-  it('stays on screen, and covers no part of the anchor unless it docks', () => {
-    fc.assert(
+  it('stays on screen, and covers no part of the anchor unless it docks', async () => {
+    await fc.assert(
       fc.property(frames, anchors, sides, (frame, anchor, before) => {
         const { side, room, drop } = placePopover(frame, anchor, before)
         expect(isInside(room, frame)).toBe(true)
@@ -37,8 +37,8 @@ describe('placePopover', () => {
     )
   })
 
-  it('settles: placed again from where it is, it does not move', () => {
-    fc.assert(
+  it('settles: placed again from where it is, it does not move', async () => {
+    await fc.assert(
       fc.property(frames, anchors, sides, (frame, anchor, before) => {
         const placement = placePopover(frame, anchor, before)
         expect(placePopover(frame, anchor, placement.side)).toEqual(placement)
@@ -47,8 +47,8 @@ describe('placePopover', () => {
     )
   })
 
-  it('docks only when neither above nor below has room', () => {
-    fc.assert(
+  it('docks only when neither above nor below has room', async () => {
+    await fc.assert(
       fc.property(whole(0, 700), whole(10, 700), (y, height) => {
         const room = Math.max(y, TABLET.height - y - height)
         const { side } = placePopover(TABLET, [{ x: 130, y, width: 920, height }])
@@ -88,8 +88,8 @@ it('docks a sheet across the foot of a phone, leaving more than half for the par
   expect(room.y).toBeGreaterThan(390)
 })
 
-it('keeps the offer for a selection on screen', () => {
-  fc.assert(
+it('keeps the offer for a selection on screen', async () => {
+  await fc.assert(
     fc.property(frames, anchors, (frame, anchor) =>
       isInside(placeUnder(frame, anchor, { width: 196, height: 44 }), frame),
     ),

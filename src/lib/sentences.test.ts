@@ -58,9 +58,9 @@ describe('splitAtSentences', () => {
     ])
   })
 
-  it('loses nothing, keeps to the limit and never halves a character', () => {
+  it('loses nothing, keeps to the limit and never halves a character', async () => {
     const piece = fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('. ', '。', ' ', 'Fig. ', '𝛼𝛽'))
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(piece, { maxLength: 40 }), fc.integer({ min: 2, max: 60 }), (parts, limit) => {
         const text = parts.join('')
         const pieces = splitAtSentences(text, limit)

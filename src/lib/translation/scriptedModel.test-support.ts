@@ -12,6 +12,7 @@ export function scriptedModel(name = 'first-model') {
   const model: AiModel = {
     provider: 'vendorA',
     name,
+    test: async () => {},
     complete: (prompt, options) =>
       new Promise((answer, fail) => calls.push({ prompt, ...options, answer, fail })),
   }

@@ -1,0 +1,104 @@
+import { useState } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
+import { describeError } from '@/lib/errors'
+import type { Language } from '@/lib/languages'
+import { TextTooLongError } from '@/lib/translation/translateText'
+import type { Translation } from '@/lib/translation/translator'
+import { space } from '@/theme/metrics'
+import { useColors } from '@/theme/useColors'
+import { ProviderErrorBanner } from '../settings/ProviderErrorBanner'
+import { Icon } from '../ui/Icon'
+import { Spinner } from '../ui/Spinner'
+import { Text } from '../ui/Text'
+import { Touchable } from '../ui/Touchable'
+
+/** The tag chooses the screen reader's voice, and among the shapes that Chinese and Japanese give a character. */
+const writtenIn = ({ tag, direction }: Language) =>
+  Platform.OS === 'web'
+    ? { lang: tag, dir: direction }
+    : {
+        accessibilityLanguage: tag,
+        style: { direction, writingDirection: direction, textAlign: 'left' as const },
+      }
+
+function Source({ text }: { text: string }) {
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <View style={[styles.source, { borderColor: useColors().border }]}>
+      <Touchable
+        aria-label="Source text"
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+        style={styles.row}
+      >
+        <Text variant="label" color="muted">
+          Source
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1} style={styles.preview}>
+          {isOpen ? '' : text}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="muted" />
+      </Touchable>
+      {isOpen && (
+        <Text selectable color="muted" style={styles.sourceText}>
+          {text}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+/** A failure comes first, so that nobody reads the part that arrived as the whole. */
+export function TranslationBody({ translation, onRetry }: { translation: Translation; onRetry(): void }) {
+  const { passage, language, text, status } = translation
+  return (
+    <>
+      <Source text={passage.text} />
+      <View aria-live="polite" aria-busy={status === 'running'} style={styles.answer}>
+        {status === 'failed' && (
+          <ProviderErrorBanner
+            error={translation.error}
+            onRetry={translation.error instanceof TextTooLongError ? undefined : onRetry}
+          />
+        )}
+        {status === 'failed' && text ? (
+          <Text variant="label" color="error">
+            Incomplete translation
+          </Text>
+        ) : null}
+        {status === 'running' && !text && (
+          <View style={styles.row}>
+            <Spinner label="Translating" />
+            <Text variant="reading" color="muted">
+              Translating…
+            </Text>
+          </View>
+        )}
+        {text ? (
+          <Text
+            testID="translated"
+            selectable
+            variant="reading"
+            color={status === 'failed' ? 'muted' : 'text'}
+            {...writtenIn(language)}
+          >
+            {status === 'failed' ? `${text} …` : text}
+          </Text>
+        ) : null}
+        {status === 'done' && translation.saveError !== undefined && (
+          <Text variant="caption" color="error">
+            Not saved for later. {describeError(translation.saveError)}
+          </Text>
+        )}
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  source: { borderBottomWidth: 1 },
+  preview: { flex: 1 },
+  sourceText: { paddingBottom: space.md },
+  answer: { gap: space.sm, paddingVertical: space.md },
+})
