@@ -1,6 +1,6 @@
 import { type Line, type Margins, sameSize, type Stack, widthOf } from './model'
 import { splitWhere } from './statistics'
-import type { TypeStyle } from './typeStyle'
+import { isCode, type TypeStyle } from './typeStyle'
 import {
   captionLabel,
   endsClause,
@@ -60,7 +60,7 @@ function startsParagraph(
     const sharesFont = line.fonts.some((font) => above.fonts.includes(font))
     if (gap > LEAST_GAP || short || !(runsOn || sharesFont)) return true
   }
-  if (above.monospace && line.monospace && isListing(lines, margins)) return gap > 0.6
+  if (isCode(above, style) && isCode(line, style)) return gap > 0.6
   if (isDisplayed(line, margins) !== isDisplayed(above, margins) && (short || gap > LEAST_GAP)) return true
   if (isCentredPair(above, line, margins)) return gap > LEAST_GAP || above.font !== line.font
   if (runsOn && !(short && gap > LEAST_GAP))
@@ -110,9 +110,6 @@ function wrapsAroundFigure(line: Line, above: Line | undefined, below: Line, fin
 
 const changesFont = (above: Line, line: Line) =>
   !line.fonts.includes(above.font) && !above.fonts.includes(line.font)
-
-const isListing = (lines: Line[], margins: Margins) =>
-  lines.length < 80 && !lines.some((line) => !line.monospace || line.right > margins.right - 0.1)
 
 /** A formula on a line of its own. */
 const isDisplayed = (line: Line, margins: Margins) =>

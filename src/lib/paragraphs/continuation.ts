@@ -1,7 +1,7 @@
 import { LEAST_INDENT, startsWithRunInHeading, stopsShort } from './breaks'
 import { isText } from './block'
 import { adjoins } from './equations'
-import { type Block, sameSize, widthOf } from './model'
+import { type Block, horizontalOverlap, sameSize, widthOf } from './model'
 import type { PageLayout } from './pageLayout'
 import { endsClause, endsInHyphen, endsSentence, startsInLowerCase, startsWithBullet } from './wording'
 
@@ -57,6 +57,8 @@ export function continues(before: Part, after: Part, between: Block[]): boolean 
   }
   if (lower.displayBefore) return !afterHeading && !endsSentence(last.text)
 
+  if (samePage && lowerCase && surroundPicturedFormula(upper, lower, between)) return true
+
   const finished = endsClause(last.text)
   const full = !stopsShort(last, first, upper.margins)
   const directlyUnder = samePage && adjoins(upper, lower)
@@ -80,11 +82,20 @@ export function continues(before: Part, after: Part, between: Block[]): boolean 
   if (lowerCase) return true
   if (!inBody || startsWithRunInHeading(first, upper.font) || upper.role === 'item') return false
   // A paragraph gap cannot be seen at the top of a column, but within one it can.
+  return !samePage || lower.top < upper.top || lower.left > upper.right
+}
+
+/** Word processors and older journals draw formulas as pictures, which leave only a blank in the sentence. */
+function surroundPicturedFormula(upper: Block, lower: Block, between: Block[]): boolean {
+  const blank = (lower.top - upper.bottom) / upper.size
+  const sameColumn = horizontalOverlap(upper, lower) > 0
   return (
-    !samePage ||
-    lower.top < upper.top ||
-    lower.left > upper.right ||
-    between.some((block) => block.role === 'caption')
+    between.length === 0 &&
+    sameColumn &&
+    blank > 2 &&
+    blank < 10 &&
+    !endsSentence(upper.last.text) &&
+    lower.role === 'prose'
   )
 }
 

@@ -1,4 +1,5 @@
 import { type Fragment, type Run, type Span, widthOf } from './model'
+import { splitWhere } from './statistics'
 
 /** pdf.js reports gaps up to 0.6 em as spaces; anything wider may be a gutter. */
 export const WIDEST_SPACE = 0.65
@@ -25,7 +26,7 @@ export function chainRuns(runs: Run[]): Fragment[] {
       fragments.push(fragment)
     }
   }
-  return bridgeFormulas(fragments)
+  return bridgeFormulas(joinStretchedWords(fragments))
 }
 
 /** pdf.js may report a subscript and the words after it as one run, in the subscript's size. */
@@ -34,6 +35,26 @@ const outlastsItsScript = (run: Run, fragment: Fragment) =>
   run.text.length > 14 &&
   /\s\p{Ll}{2,}\s/u.test(run.text) &&
   run.baseline >= fragment.baseline
+
+/** Justification widens all the spaces of a line alike, so a word between two equal gaps is inside a line. */
+function joinStretchedWords(fragments: Fragment[]): Fragment[] {
+  const gapBefore = (index: number) => {
+    const [before, after] = [fragments[index - 1], fragments[index]]
+    const level = before && after && Math.abs(before.baseline - after.baseline) < 0.05 * after.size
+    return level && after.left > before.right ? (after.left - before.right) / after.size : NaN
+  }
+  const isInner = (index: number) =>
+    gapBefore(index) < 5 &&
+    Math.abs(gapBefore(index) - gapBefore(index + 1)) < 0.03 &&
+    fragments[index]!.runs.every((run) => !run.text.includes(' ')) &&
+    /\p{Ll}/u.test(fragments[index]!.runs[0]!.text)
+  return splitWhere(fragments, (_fragment, _line, index) => !isInner(index) && !isInner(index - 1)).map(
+    (words) =>
+      words.length === 1
+        ? words[0]!
+        : { ...words[0]!, right: words[words.length - 1]!.right, runs: words.flatMap((word) => word.runs) },
+  )
+}
 
 /** The most pieces that a fraction or a sum with limits falls into. */
 const MOST_FORMULA_PIECES = 10

@@ -33,3 +33,12 @@ export function isGutter(before: Fragment, after: Fragment, near: SpanGrid<Fragm
   if (after.left - before.right > 2 * em && edges.length >= 3) return true
   return edges.some((edge) => countOf(edges, (other) => Math.abs(other - edge) < 0.1 * em) >= 3)
 }
+
+/** Whether the line just above or below has text over the blank between two fragments. */
+export function isBridged(before: Fragment, after: Fragment, near: SpanGrid<Fragment>): boolean {
+  const { baseline, size } = after
+  return (
+    near(before.right + 0.3 * size, after.left - 0.3 * size, baseline - 2.4 * size, baseline + 2.4 * size)
+      .length > 0
+  )
+}

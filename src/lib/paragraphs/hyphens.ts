@@ -8,16 +8,23 @@ const CLOSED_PREFIXES =
   hydro hyper hypo infra inter intra iso macro mega meta micro mid mini mis mono nano neuro out over pan par para
   per photo poly pre pro proto radio res retro sub super tele thermo trans tri ultra under uni`)
 /** Prefixes that papers mostly hyphenate, when the dictionary and the document do not know the word. */
-const OPEN_PREFIXES = listOf('anti cross half ill non post pseudo quasi self semi well')
+const OPEN_PREFIXES = listOf('anti cross ex half ill non post pseudo quasi self semi well')
 const SUFFIXES =
   listOf(`able ably age ages ally ant ants ate ates ating ence ent ers est ful gen gram grams graph
   graphs hood ible ice ide ides ily ine ing ings ion ions ism ist ity ive less let lets line lines logical ment
   meter meters ness off one ones ous phase scope scopes set sets ship sis some ted ties tic tics tin ting ton tor
   ward wards ware wise`)
 
-const isAcronym = (word: string) => /\p{Lu}.*\p{Lu}/u.test(word)
+/** Words too short for the dictionary to vouch for, which link the parts of a compound. */
+const LINKS = listOf('of to by in on as at up')
 
-/** Whether the hyphen between the end of one line and the start of the next belongs to the word. */
+const isAcronym = (word: string) => /\p{Lu}.*\p{Lu}/u.test(word)
+const isCapitalised = (word: string) => /^\p{Lu}/u.test(word)
+
+/**
+ * Whether the hyphen between the end of one line and the start of the next belongs to the word.
+ * The document's own spelling decides first, then capitals, then the dictionary.
+ */
 export function keepsHyphen(lineEnd: string, nextLine: string, pages: PageSpelling[]): boolean {
   const headAsSet = lastWord(lineEnd)
   const tailAsSet = firstWord(nextLine)
@@ -31,39 +38,38 @@ export function keepsHyphen(lineEnd: string, nextLine: string, pages: PageSpelli
   const closed = countSpelling(pages, head + stem)
   if (hyphenated !== closed) return hyphenated > closed
 
-  const tailCapitalised = /^\p{Lu}/u.test(tailAsSet)
-  if (isAcronym(headAsSet) !== tailCapitalised) return true
+  if (isAcronym(headAsSet) !== isCapitalised(tailAsSet)) return true
   if (isEnglishWord(head + tail)) return false
-  if (!hyphenates(pages)) return true
+  if (isAcronym(headAsSet) || !hyphenates(pages)) return true
 
-  const standsAlone = (word: string) =>
-    countSpelling(
-      pages,
-      word,
-      (before, after) => before !== '-\n' && after !== '-\n' && !/^\p{L}/u.test(after),
-    ) > 0
-  const isWord = (word: string) =>
-    (word.length > 2 && isEnglishWord(word)) || (word.length > 3 && standsAlone(word))
-  if (
-    isInsideCompound(lineEnd, headAsSet, nextLine, tailAsSet) &&
-    [head, tail].every((word) => isWord(word) || LINKS.has(word))
-  )
-    return true
+  const isWord = (word: string) => (word.length > 2 && isEnglishWord(word)) || standsAlone(word, pages)
+  // A word with other hyphens, such as "state-of-the-art", is usually broken at one of them.
+  const moreBefore = lineEnd[lineEnd.length - head.length - 1] === '-'
+  if (moreBefore || nextLine[tail.length] === '-') {
+    if ([head, tail].every((word) => isWord(word) || LINKS.has(word))) return true
+  }
   if (SUFFIXES.has(tail) || !isWord(tail)) return head === 'self' || head === 'non'
   if (OPEN_PREFIXES.has(head)) return true
-  if (CLOSED_PREFIXES.has(head))
-    return countSpelling(pages, `${head}-`, (_before, after) => /^\p{L}/u.test(after)) > 1
-  return (
-    isWord(head) || (countSpelling(pages, tail, (before) => /\p{L}-$/u.test(before)) > 0 && tail.length > 4)
-  )
+  if (CLOSED_PREFIXES.has(head)) return startsCompounds(head, pages)
+  const participle = tail.length > 4 && tail.endsWith('ed')
+  return isWord(head) || (participle && head.length > 4) || endsCompounds(tail, pages)
 }
 
-const LINKS = listOf('of to by in on as at up')
+const startsWithLetter = (text: string) => /^\p{L}/u.test(text)
 
-/** "state-of-" or "the-art": a word with other hyphens is usually broken at one of them. */
-function isInsideCompound(lineEnd: string, head: string, nextLine: string, tail: string): boolean {
-  return lineEnd[lineEnd.length - head.length - 1] === '-' || nextLine[tail.length] === '-'
-}
+const standsAlone = (word: string, pages: PageSpelling[]) =>
+  word.length > 3 &&
+  countSpelling(
+    pages,
+    word,
+    (before, after) => before !== '-\n' && after !== '-\n' && !startsWithLetter(after),
+  ) > 0
+
+const startsCompounds = (word: string, pages: PageSpelling[]) =>
+  countSpelling(pages, `${word}-`, (_before, after) => startsWithLetter(after)) > 1
+
+const endsCompounds = (word: string, pages: PageSpelling[]) =>
+  word.length > 4 && countSpelling(pages, word, (before) => /\S-$/.test(before)) > 0
 
 /** Word processors and many journals never break words, so every hyphen that they print is the author's. */
 function hyphenates(pages: PageSpelling[]): boolean {

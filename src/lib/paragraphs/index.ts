@@ -9,7 +9,10 @@ export function pagesOf(pdf: PDFDocumentProxy): PageSource {
     pageCount: pdf.numPages,
     async read(number) {
       const page = await pdf.getPage(number)
-      return { content: await page.getTextContent(), viewport: page.getViewport({ scale: 1 }) }
+      return {
+        content: await page.getTextContent({ disableNormalization: true }),
+        viewport: page.getViewport({ scale: 1 }),
+      }
     },
   }
 }

@@ -17,9 +17,21 @@ export function withoutLineNumbers(runs: Run[]): Run[] {
       !touches(run, runs[index - 1]) &&
       !touches(run, runs[index + 1]),
   )
+  // A last page may have too few numbers to show that they count.
+  const isTinyBesideLine = (run: Run) =>
+    runs
+      .slice(Math.max(0, run.order - 12), run.order + 2)
+      .some(
+        (line) =>
+          run.size < 0.65 * line.size &&
+          Math.abs(line.baseline - run.baseline) < 0.01 * line.size &&
+          line.left - run.right > 0.35 * line.size &&
+          line.left - run.right < 4 * line.size &&
+          line.text.length > 8,
+      )
   const lanes = [...groupBy(integers, (run) => `${run.font} ${run.size.toFixed(0)}`).values()]
     .flatMap(lanesOf)
-    .filter((lane) => lane.length >= FEWEST_NUMBERS && stepOf(lane) > 0)
+    .filter((lane) => (lane.length >= FEWEST_NUMBERS ? stepOf(lane) > 0 : lane.every(isTinyBesideLine)))
     .slice(0, MOST_LANES)
   if (lanes.length === 0) return runs
 

@@ -1,6 +1,6 @@
 import { withAccentsAttached } from './accents'
 import { type Run, widthOf } from './model'
-import { levelOf, spellStretches, type Stretch } from './scripts'
+import { HANGING, levelOf, spellStretches, type Stretch } from './scripts'
 import { splitWhere } from './statistics'
 import { UNSPACED_SCRIPT } from './wording'
 
@@ -9,32 +9,53 @@ const NARROWEST_SPACE = 0.13
 
 /** The text of a line's runs, given from left to right. */
 export function spellLine(runs: Run[], baseline: number, size: number): string {
-  if (runs.length === 1) return runs[0]!.text
-  const stretches: Stretch[] = []
-  let previous: Run | undefined
-  let localBaseline =
-    Math.abs(runs[0]!.baseline - baseline) < 0.6 * size &&
-    runs[0]!.size > 0.9 * size &&
-    runs[0]!.text.length > 2
-      ? runs[0]!.baseline
-      : baseline
+  return runs.length === 1
+    ? runs[0]!.text
+    : spell(inLogicalOrder(withAccentsAttached(runs)), baseline, size, 0)
+}
+
+/** Scripts of scripts, and those within a fraction. */
+const DEEPEST_SCRIPT = 2
+
+function spell(runs: Run[], baseline: number, size: number, depth: number): string {
+  const first = runs[0]!
+  if (runs.length === 1) return first.text
+  const groups: (Stretch & { runs: Run[] })[] = []
+  // Following the baseline along the line keeps a crooked scan from reading as scripts.
+  const startsOnBaseline =
+    first.size > 0.9 * size && first.text.length > 2 && Math.abs(first.baseline - baseline) < 0.6 * size
+  let local = startsOnBaseline && depth === 0 ? first.baseline : baseline
   let reach = -Infinity
-  for (const run of inLogicalOrder(withAccentsAttached(runs))) {
-    const level = levelOf(run, localBaseline, size)
-    // Following the baseline along the line keeps a crooked scan from reading as scripts.
-    if (level === 'base' && run.size > 0.9 * size && Math.abs(run.baseline - localBaseline) < 0.2 * size)
-      localBaseline = run.baseline
+  let previous: Run | undefined
+  for (const run of runs) {
+    const group = groups[groups.length - 1]
+    const scriptOfScript = group && group.level !== 'base' && isScriptOf(run, previous!)
+    const level = depth > DEEPEST_SCRIPT ? 'base' : scriptOfScript ? group.level : levelOf(run, local, size)
+    if (level === 'base' && run.size > 0.9 * size && Math.abs(run.baseline - local) < 0.2 * size)
+      local = run.baseline
     const spaceBefore = previous !== undefined && isSpaced(previous, run, reach, size)
-    const stretch = stretches[stretches.length - 1]
-    if (stretch?.level === level) {
-      stretch.text += spaceBefore ? ` ${run.text}` : run.text
-      stretch.right = Math.max(stretch.right, run.right)
-    } else stretches.push({ level, text: run.text, spaceBefore, left: run.left, right: run.right })
+    if (group?.level === level) {
+      group.text += spaceBefore ? ` ${run.text}` : run.text
+      group.right = Math.max(group.right, run.right)
+      group.runs.push(run)
+    } else groups.push({ level, text: run.text, spaceBefore, left: run.left, right: run.right, runs: [run] })
     reach = run.rightToLeft ? run.right : Math.max(reach, run.right)
     previous = run
   }
-  return spellStretches(stretches, size)
+  for (const group of groups) {
+    if (group.level === 'base' || group.runs.length === 1) continue
+    const main = group.runs.reduce((best, run) =>
+      run.size > 1.05 * best.size || HANGING.test(best.text) ? run : best,
+    )
+    group.text = spell(group.runs, main.baseline, main.size, depth + 1)
+  }
+  return spellStretches(groups, size)
 }
+
+const isScriptOf = (run: Run, base: Run) =>
+  run.size < 0.9 * base.size &&
+  Math.abs(run.left - base.right) < 0.1 * base.size &&
+  Math.abs(run.baseline - base.baseline) < 0.5 * base.size
 
 function isSpaced(previous: Run, run: Run, reach: number, size: number): boolean {
   const backwards = run.right <= previous.left + 0.2 * size && (run.rightToLeft || previous.rightToLeft)

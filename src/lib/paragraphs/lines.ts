@@ -1,5 +1,5 @@
 import { chainRuns, comparableSizes, WIDEST_SPACE } from './fragments'
-import { isGutter } from './gutters'
+import { isBridged, isGutter } from './gutters'
 import { spellLine } from './lineText'
 import { type Fragment, type Line, type Run, widthOf } from './model'
 import { createSpanGrid, type SpanGrid } from './spanGrid'
@@ -83,6 +83,13 @@ function sameLine(end: Fragment, next: Fragment, atStart: boolean, near: SpanGri
     if (gap > WIDEST_SPACE && Math.max(widthOf(next), widthOf(end)) > 1.5 * NARROWEST_COLUMN * em)
       return false
   }
+  // With only a line or two in each column, no run of lines shows the gutter.
+  if (
+    gap > 1.1 &&
+    Math.min(widthOf(end), widthOf(next)) > NARROWEST_COLUMN * em &&
+    !isBridged(end, next, near)
+  )
+    return false
   return !isGutter(end, next, near)
 }
 

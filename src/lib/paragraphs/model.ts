@@ -51,7 +51,7 @@ export interface Margins {
   left: number
   right: number
   justified: boolean
-  /** No column holds the line, so these are only its own edges. */
+  /** No column holds the text, so these are only its own edges. */
   assumed?: boolean
 }
 

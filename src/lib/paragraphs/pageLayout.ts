@@ -7,7 +7,8 @@ import { type Block, type Line, type Margins, sameSize } from './model'
 import type { Layer, PageLines } from './pageLines'
 import { inReadingOrder } from './readingOrder'
 import { blockOf } from './block'
-import { roleOf, type Surroundings } from './roles'
+import { gatherRows, markTextCells } from './tables'
+import { isPlainHeading, roleOf, type Surroundings } from './roles'
 import { createSpanGrid } from './spanGrid'
 import { columnsOf, findStacks, marginsOfParagraph } from './stacks'
 
@@ -36,7 +37,7 @@ export function layOutPage(page: number, own: PageLines, neighbours: PageLines[]
   const style = measureTypeStyle(mainChains(own), alike.flatMap(mainChains))
   const furniture = findFurniture(own, alike, style.bodySize)
   let columns: Margins[] | undefined
-  const columnsElsewhere = () => (columns ??= alike.flatMap((other) => columnsOf(mainChains(other))))
+  const columnsElsewhere = () => (columns ??= alike.flatMap((other) => columnsOf(mainChains(other), style)))
 
   const blocks = own.layers.flatMap((layer, index) => {
     const found = findBlocks(layer, furniture, style, index === 0 ? columnsElsewhere : () => [])
@@ -76,5 +77,8 @@ function findBlocks(
     ),
   )
   for (const block of blocks) block.role = roleOf(block, surroundings)
-  return attachEquations(gatherCaptions(inReadingOrder(blocks)))
+  markTextCells(blocks, style)
+  const ordered = gatherRows(attachEquations(gatherCaptions(inReadingOrder(blocks))))
+  for (const block of ordered) if (isPlainHeading(block)) block.role = 'heading'
+  return ordered
 }

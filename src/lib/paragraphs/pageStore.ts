@@ -60,7 +60,7 @@ export function createPageStore({ pageCount, read }: PageSource) {
       const pages = await readable([page, ...around(page)])
       return () =>
         pages.map((each) => {
-          const spelling = spellings.get(each) ?? readSpelling(each.layers[0]?.lines ?? [])
+          const spelling = spellings.get(each) ?? readSpelling(each.layers[0]?.chains.flat() ?? [])
           spellings.set(each, spelling)
           return spelling
         })

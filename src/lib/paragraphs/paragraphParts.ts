@@ -1,6 +1,7 @@
 import { continues, mayGoOn, mayResume, type Part, sameFlow } from './continuation'
 import type { Block } from './model'
 import type { PageLayout } from './pageLayout'
+import { endsClause, startsInLowerCase } from './wording'
 
 /** Gives nothing for a page that does not exist or cannot be read. */
 export type LayoutSource = (page: number) => Promise<PageLayout | undefined>
@@ -10,6 +11,11 @@ const MOST_PAGES_SKIPPED = 3
 const MOST_BLOCKS_SKIPPED = 2000
 /** Text without any paragraph break is cut after each page whose number is a multiple of this. */
 const LONGEST_PARAGRAPH_PAGES = 8
+
+interface Found {
+  part: Part
+  between: Block[]
+}
 
 export const partAt = (layout: PageLayout, index: number): Part => ({
   layout,
@@ -37,27 +43,53 @@ async function linked(part: Part, direction: 1 | -1, layoutOf: LayoutSource): Pr
   return back?.index === part.index && back.layout.page === part.layout.page ? found.part : undefined
 }
 
-async function nearestInFlow(from: Part, direction: 1 | -1, layoutOf: LayoutSource) {
+/** The part before or after `from` that could belong to the same paragraph, and the blocks on the way. */
+async function nearestInFlow(
+  from: Part,
+  direction: 1 | -1,
+  layoutOf: LayoutSource,
+): Promise<Found | undefined> {
   const between: Block[] = []
   let layout: PageLayout | undefined = from.layout
   let index = from.index + direction
-  for (let pages = 0; ; pages++) {
+  let nearest: Found | undefined
+  const [seeking, sought] = direction === 1 ? [breaksOff, picksUp] : [picksUp, breaksOff]
+  for (let pages = 0; layout; pages++) {
     for (; index >= 0 && index < layout.blocks.length; index += direction) {
       const part = partAt(layout, index)
-      if (sameFlow(from, part)) return { part, between }
-      if (between.push(part.block) > MOST_BLOCKS_SKIPPED) return undefined
+      if (sameFlow(from, part)) {
+        // A table's note or a legend may be set like the body, but the two halves of a sentence fit only each other.
+        if (nearest && sought(part.block)) return between.some(isCaption) ? { part, between } : nearest
+        nearest ??= { part, between: [...between] }
+        if (!seeking(from.block) || sought(part.block) || !isWhole(part.block)) return nearest
+      }
+      if (between.push(part.block) > MOST_BLOCKS_SKIPPED) return nearest
     }
     // Only pages of figures and tables are skipped: small print does not leap over a page of text.
-    if (pages > MOST_PAGES_SKIPPED || (pages > 0 && holdsBodyText(layout))) return undefined
+    if (pages > MOST_PAGES_SKIPPED || (pages > 0 && holdsBodyText(layout))) break
     layout = await layoutOf(layout.page + direction)
-    if (!layout) return undefined
-    index = direction === 1 ? 0 : layout.blocks.length - 1
+    index = direction === 1 || !layout ? 0 : layout.blocks.length - 1
   }
+  return nearest
 }
+
+const isCaption = (block: Block) => block.role === 'caption'
+const breaksOff = ({ last, margins, displayAfter }: Block) =>
+  !displayAfter &&
+  !endsClause(last.text) &&
+  margins.right - last.right < (margins.justified ? 1 : 7) * last.size
+const picksUp = ({ first, margins, displayBefore }: Block) =>
+  !displayBefore && startsInLowerCase(first.text) && first.left < margins.left + 0.5 * first.size
+const isWhole = (block: Block) =>
+  !picksUp(block) && !breaksOff(block) && !block.displayAfter && !block.last.text.endsWith(':')
 
 const holdsBodyText = ({ blocks, style }: PageLayout) =>
   blocks.some(
-    ({ block }) => block.role === 'prose' && block.lines.length > 2 && block.size > 0.97 * style.bodySize,
+    ({ block }) =>
+      block.role === 'prose' &&
+      block.lines.length > 2 &&
+      block.size > 0.97 * style.bodySize &&
+      style.isColumn(block.margins, block),
   )
 
 /** Whether the paragraph fills a whole page at which overlong paragraphs are cut. */

@@ -9,7 +9,6 @@ export const linesOf = ({ displayBefore, lines, displayAfter }: Block): Line[] =
     : lines
 
 const UNSPACED_GAP = new RegExp(`(?<=${UNSPACED_SCRIPT.source}) (?=${UNSPACED_SCRIPT.source})`, 'gu')
-const LIGATURES_AND_PRESENTATION_FORMS = /[\uFB00-\uFDFF\uFE70-\uFEFC]+/g
 
 /** Joins lines into running text. */
 export function joinLines(lines: Line[], spelling: () => PageSpelling[]): string {
@@ -18,11 +17,7 @@ export function joinLines(lines: Line[], spelling: () => PageSpelling[]): string
     const next = lines[index + 1]
     text += next ? withLineEnd(line.text, next.text, spelling) : line.text
   })
-  return text
-    .replace(LIGATURES_AND_PRESENTATION_FORMS, (forms) => forms.normalize('NFKC'))
-    .replaceAll('\u00AD', '')
-    .replace(UNSPACED_GAP, '')
-    .normalize('NFC')
+  return text.replaceAll('\u00AD', '').replace(UNSPACED_GAP, '').normalize('NFC')
 }
 
 function withLineEnd(text: string, next: string, spelling: () => PageSpelling[]): string {

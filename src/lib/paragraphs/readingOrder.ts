@@ -1,3 +1,4 @@
+import { isText } from './block'
 import { type Block, type Box, boxAround } from './model'
 import { splitWhere } from './statistics'
 
@@ -40,9 +41,10 @@ function cover(intervals: Interval[]): Interval[] {
 }
 
 /** Text claims the width of its column, so that a short line leaves no false gutter beside it. */
-function extentOf(block: Block): Interval {
-  return [block.left, block.right]
-}
+const extentOf = (block: Block): Interval =>
+  isText(block)
+    ? [block.left, Math.max(block.right, block.margins.right - block.size)]
+    : [block.left, block.right]
 
 /** Joins consecutive bands that share a gutter: their columns only happen to have a gap at the same height. */
 function regionsOf(bands: Block[][]): Block[][] {

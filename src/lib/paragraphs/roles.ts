@@ -1,8 +1,8 @@
 import { startsCaption } from './captions'
 import { type Block, type Line, type Margins, type Role, sameSize, widthOf } from './model'
 import { countOf } from './statistics'
-import type { TypeStyle } from './typeStyle'
-import { endsClause, startsInLowerCase, startsListItem, startsWithSectionNumber } from './wording'
+import { isCode, type TypeStyle } from './typeStyle'
+import { endsClause, isMarker, startsInLowerCase, startsListItem, startsWithSectionNumber } from './wording'
 
 export interface Surroundings {
   style: TypeStyle
@@ -19,10 +19,15 @@ export function roleOf(block: Block, { style, sharesRow }: Surroundings): Role {
       ? line.widestGap > 2.5 && (!line.wordy || lines.length === 1)
       : line.widestGap > 2.5 || sharesRow(line, margins)
   if (countOf(lines, tabular) > lines.length / 2) return 'label'
+  if (lines.every((line) => isCode(line, style))) return 'label'
   if (isHeading(block, style)) return 'heading'
-  if (startsListItem(first.text) && (lines.length === 1 || lines[1]!.left > first.left + 0.3 * size))
+  if (
+    startsListItem(first.text) &&
+    !isMarker(first.text) &&
+    (lines.length === 1 || lines[1]!.left > first.left + 0.3 * size)
+  )
     return 'item'
-  if (margins.assumed) return 'label'
+  if (margins.assumed && lines.length === 1) return 'label'
   const wordy = lines.some((line) => line.wordy)
   if (fills && (wordy || lines.length > 1)) return 'prose'
   const inset = (block.left - margins.left) / size
@@ -45,4 +50,12 @@ function isHeading({ lines, first, last, margins, size }: Block, style: TypeStyl
   if (punctuated)
     return ownFont && lines.length === 1 && (last.text.endsWith('?') || (numbered && stopsShort))
   return ownFont || capitals ? stopsShort || numbered : numbered && stopsShort && !startsListItem(first.text)
+}
+
+/** A few words in body type that end no sentence and lead into no formula. */
+export function isPlainHeading({ role, lines, first, margins, displayBefore, displayAfter }: Block): boolean {
+  if (role !== 'prose' || lines.length > 1 || displayBefore || displayAfter) return false
+  return (
+    widthOf(first) < 0.7 * widthOf(margins) && /^\p{Lu}/u.test(first.text) && /[\p{L}\d)]$/u.test(first.text)
+  )
 }

@@ -1,4 +1,5 @@
 import type { PDFPageProxy } from 'pdfjs-dist'
+import { plainCharacters } from './characters'
 import { intoFrame } from './frame'
 import type { Run } from './model'
 
@@ -12,7 +13,6 @@ type Matrix = [number, number, number, number, number, number]
 
 /** A crooked scan leans by a degree or two; a watermark leans by far more. */
 const MOST_SKEW = Math.tan((6 * Math.PI) / 180)
-const CONTROL_CHARACTERS = /[\p{Cc}\uFFFD\uFFFE\uFFFF]/gu
 
 /** The page's runs in drawing order, for each of the four directions in which text can be displayed. */
 export function runsByDirection({ content, viewport }: PageContent): Run[][] {
@@ -21,7 +21,7 @@ export function runsByDirection({ content, viewport }: PageContent): Run[][] {
   let afterSpace = false
   for (const item of content.items) {
     if (!('str' in item) || item.str === '') continue
-    const text = item.str.replace(CONTROL_CHARACTERS, '').trim()
+    const text = plainCharacters(item.str).trim()
     if (text === '') {
       afterSpace ||= item.str === ' '
       continue

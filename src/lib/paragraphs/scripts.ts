@@ -19,7 +19,7 @@ const LOWERED = pairs('0123456789+-−–()', '₀₁₂₃₄₅₆₇₈₉₊
 /** Signs that are raised by nature and need no marking. */
 const RAISED_SIGNS = /^[*∗†‡§¶′″'’°◦®™©,]+$/
 /** Roots, operators and large brackets hang from above the baseline without being raised. */
-const HANGING = /^[√∑∏∫∮⋃⋂()[\]{}|‖⟨⟩〈〉\p{M}\p{Sk}ˆˇ\uE000-\uF8FF]+$/u
+export const HANGING = /^[√∑∏∫∮⋃⋂()[\]{}|‖⟨⟩〈〉\p{M}\p{Sk}ˆˇ\uE000-\uF8FF]+$/u
 
 export function levelOf(run: Run, baseline: number, size: number): Level {
   const rise = (baseline - run.baseline) / size

@@ -19,7 +19,7 @@ export function chainLines(lines: Line[]): Chain[] {
     const to = line.baseline + direction * LOOSEST_PITCH_EMS * line.size
     const found = near(line.left, line.right, Math.min(from, to), Math.max(from, to)).filter(
       (other) =>
-        other.size < 2.2 * line.size && (other.size > 0.75 * line.size || widthOf(other) > 4 * line.size),
+        other.size < 2.2 * line.size && (other.size > 0.88 * line.size || widthOf(other) > 4 * line.size),
     )
     let nearest = found[0]
     for (const other of found) if ((other.baseline - nearest!.baseline) * direction < 0) nearest = other
@@ -59,21 +59,24 @@ function evenOutSizes(chain: Chain) {
 export function findStacks(chains: Chain[], style: TypeStyle, columnsElsewhere: () => Margins[]): Stack[] {
   const stacks = chains
     .flatMap((chain) => splitWhere(chain, (_line, _group, index) => isSetOff(chain, index, style)))
-    .map((lines) => ({ lines, margins: marginsOf(lines) }))
+    .map((lines) => ({ lines, margins: marginsOf(lines, style) }))
   const columns = stacks.filter((stack) => showsItsColumn(stack.lines)).slice(0, MOST_COLUMNS)
   return stacks.map((stack) =>
     showsItsColumn(stack.lines)
       ? stack
       : {
           lines: stack.lines,
-          margins: hostOf(stack, columns, columnsElsewhere) ?? stack.margins,
+          margins: hostOf(stack, columns, columnsElsewhere) ?? { ...stack.margins, assumed: true },
         },
   )
 }
 
 /** The columns of a page, as far as its longer chains show them. */
-export const columnsOf = (chains: Chain[]) =>
-  chains.filter(showsItsColumn).slice(0, MOST_COLUMNS).map(marginsOf)
+export const columnsOf = (chains: Chain[], style: TypeStyle) =>
+  chains
+    .filter(showsItsColumn)
+    .slice(0, MOST_COLUMNS)
+    .map((chain) => marginsOf(chain, style))
 
 function isSetOff(chain: Chain, index: number, style: TypeStyle): boolean {
   const pitchAt = (at: number) => (chain[at]?.baseline ?? NaN) - (chain[at - 1]?.baseline ?? NaN)
@@ -110,16 +113,16 @@ export function marginsOfParagraph(lines: Line[], margins: Margins): Margins {
     : margins
 }
 
-function marginsOf(lines: Line[]): Margins {
+function marginsOf(lines: Line[], style: TypeStyle): Margins {
   const em = lines[0]!.size
-  if (lines.length === 1)
-    return { left: lines[0]!.left, right: lines[0]!.right, justified: false, assumed: true }
+  if (lines.length === 1) return { left: lines[0]!.left, right: lines[0]!.right, justified: false }
   const lefts = lines.map((line) => line.left).sort((a, b) => a - b)
   const rights = lines.map((line) => line.right).sort((a, b) => b - a)
   // Hyphens and stops may hang a little way into the margin.
-  const flush = commonest(rights, 0.3 * em)
+  const flush = commonest(rights, (style.justifies(em) ? 0.3 : 0.02) * em)
   const beyond = countOf(rights, (right) => right > flush.value + 0.5 * em)
-  const justified = flush.count >= Math.max(2, 0.45 * lines.length) && beyond <= 0.12 * lines.length
+  const justified =
+    flush.count >= Math.max(style.justifies(em) ? 2 : 3, 0.45 * lines.length) && beyond <= 0.12 * lines.length
   // One line that sticks out on the left is a stray, or the first of a hanging entry.
   const stray = lines.length > 5 && lefts[1]! - lefts[0]! > 0.3 * em && lefts[0] !== lines[0]!.left
   return { left: lefts[stray ? 1 : 0]!, right: justified ? flush.value : rights[0]!, justified }

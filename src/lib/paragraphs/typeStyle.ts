@@ -1,4 +1,4 @@
-import { type Line, sameSize, widthOf } from './model'
+import { type Box, type Line, type Margins, sameSize, widthOf } from './model'
 import type { Chain } from './stacks'
 import { commonest, countOf, heaviest } from './statistics'
 import { endsSentence } from './wording'
@@ -7,6 +7,11 @@ import { endsSentence } from './wording'
 export interface TypeStyle {
   bodySize: number
   bodyFont: string | undefined
+  typewritten: boolean
+  /** Whether lines in type of this size are stretched to the margin. */
+  justifies(size: number): boolean
+  /** Whether these are the margins of a column of body text, with the block starting at the left one. */
+  isColumn(margins: Margins, block: Box): boolean
   /** The usual distance between baselines in type of this size. */
   pitchOf(size: number): number
   /** Whether paragraphs in type of this size start with an indent. */
@@ -36,21 +41,30 @@ export function measureTypeStyle(own: Chain[], neighbouring: Chain[]): TypeStyle
     widthOf,
   )
 
-  const habits = new Map<number, { pitch: number; indents: boolean }>()
+  const habits = new Map<number, { pitch: number; indents: boolean; justifies: boolean }>()
   const habitsOf = (size: number) => {
     // Steps of 2% bound the number of sizes on a page that has thousands.
     const key = Math.round(50 * Math.log(size))
     let found = habits.get(key)
     if (!found) {
       const alike = pairs.filter(([, line]) => sameSize(line.size, Math.exp(key / 50)))
-      found = { pitch: usualPitch(alike, size), indents: startsIndented(alike) }
+      found = { pitch: usualPitch(alike, size), indents: startsIndented(alike), justifies: endsFlush(alike) }
       habits.set(key, found)
     }
     return found
   }
+  const measure = commonest(
+    sample.filter((line) => sameSize(line.size, bodySize)).map(widthOf),
+    2 * bodySize,
+  ).value
+  const typewritten = countOf(sample, (line) => line.monospace) > 0.8 * sample.length
   return {
     bodySize,
     bodyFont,
+    typewritten,
+    justifies: (size) => habitsOf(size).justifies,
+    isColumn: (margins, block) =>
+      Math.abs(widthOf(margins) - measure) < 0.08 * measure && block.left < margins.left + 4 * bodySize,
     pitchOf: (size) => habitsOf(size).pitch,
     indents: (size) => habitsOf(size).indents,
   }
@@ -86,4 +100,15 @@ function startsIndented(pairs: [Line, Line][]): boolean {
     else if (Math.abs(indent) < 0.2) flush++
   }
   return indented > 0 && indented >= 0.5 * flush
+}
+
+/** Typewriter type in a document that is not itself typewritten. */
+export const isCode = (line: Line, style: TypeStyle) => line.monospace && !style.typewritten
+
+/** Hyphens and stops may hang a little way into the margin, so not every pair of justified lines ends together. */
+function endsFlush(pairs: [Line, Line][]): boolean {
+  return (
+    countOf(pairs, ([above, line]) => Math.abs(above.right - line.right) < 0.12 * line.size) >
+    0.25 * pairs.length
+  )
 }
