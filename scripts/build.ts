@@ -1,4 +1,4 @@
-import { copyFileSync, existsSync, renameSync, rmSync } from 'node:fs'
+import { copyFileSync, renameSync, rmSync } from 'node:fs'
 import { writeFile } from 'node:fs/promises'
 import { collectLicenses } from './licenses'
 import { step } from './setup/commands.mjs'
@@ -64,7 +64,7 @@ const launcher: Target = {
 /** What every platform's build takes in, so it comes before Metro or Jest. */
 export async function buildAssets() {
   await makeIfStale(licenses)
-  if (existsSync('scripts/buildViewer.ts')) await makeIfStale(viewer)
+  await makeIfStale(viewer)
 }
 
 export const buildLauncher = () => makeIfStale(launcher)

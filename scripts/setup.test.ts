@@ -3,6 +3,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { dirname, join } from 'node:path'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
+import { bundleDependencies, dependencies } from '../package.json'
 import { matchesLockFile } from './setup/dependencies.mjs'
 import { isRecentEnough } from './setup/node.mjs'
 import { makeIfStale } from './stale'
@@ -35,6 +36,14 @@ it('installs again only when a locked package is missing or at another version',
   expect(matchesLockFile(root)).toBe(false)
   write('node_modules/needed/package.json', { version: '2.0.0' })
   expect(matchesLockFile(root)).toBe(true)
+})
+
+it('lists every dependency as bundled, so that an install from a git URL fetches none', () => {
+  const names = Object.keys(dependencies)
+  expect(
+    bundleDependencies === true ? names : bundleDependencies,
+    'Add it with "npm install --save-bundle"',
+  ).toEqual(names)
 })
 
 it('refuses a bad option by name, before building anything', () => {

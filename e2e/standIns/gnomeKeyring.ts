@@ -1,14 +1,15 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process'
+import { execFile, spawn, spawnSync, type ChildProcess } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { setTimeout } from 'node:timers/promises'
 import { promisify } from 'node:util'
-import { findOnPath } from '../../scripts/setup/commands.mjs'
+
+const isInstalled = (command: string) => !spawnSync(command, ['--help']).error
 
 export const hasGnomeKeyring =
-  process.platform === 'linux' && ['dbus-daemon', 'dbus-send', 'gnome-keyring-daemon'].every(findOnPath)
+  process.platform === 'linux' && ['dbus-daemon', 'dbus-send', 'gnome-keyring-daemon'].every(isInstalled)
 
 /** The bus starts no service by itself, so no password prompt can appear. */
 const busConfig = (address: string) => `<busconfig>
