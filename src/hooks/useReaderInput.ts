@@ -4,6 +4,7 @@ import { commandFor } from '@/lib/reader/keys'
 import type { Visit } from '@/lib/reader/visit'
 import type { KeyPress } from '@/lib/viewer/textSurface'
 import { useHardwareKeys } from '@/platform/hardwareKeys'
+import { pointing } from '@/services/translation'
 import { textSurface } from '@/services/viewer'
 import { useIsSheetOpen } from './useSheetTurn'
 import { useIsTyping } from './useTyping'
@@ -15,6 +16,7 @@ export function useReaderInput(visit: Visit, focused: boolean) {
   const onKey = useCallback(
     (press: KeyPress) => {
       const command = commandFor(press)
+      if (command === 'closeFind' && pointing.dismiss()) return true
       if (command) visit.run(command)
       return command !== null
     },
@@ -25,7 +27,10 @@ export function useReaderInput(visit: Visit, focused: boolean) {
 
   useEffect(() => {
     if (!enabled || Platform.OS !== 'android') return
-    const listener = BackHandler.addEventListener('hardwareBackPress', visit.closeTopmost)
+    const listener = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => pointing.dismiss() || visit.closeTopmost(),
+    )
     return () => listener.remove()
   }, [enabled, visit])
 }

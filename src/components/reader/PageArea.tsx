@@ -3,6 +3,7 @@ import { useStore } from 'zustand'
 import { useStage, type Reading } from '@/hooks/useReading'
 import { reader } from '@/services/reader'
 import { useColors } from '@/theme/useColors'
+import { TranslationLayer } from '../translation/TranslationLayer'
 import { ViewerHost } from '../viewer/ViewerHost'
 import { NativePages } from './NativePages'
 import { Opening, Unavailable } from './Notices'
@@ -23,6 +24,7 @@ export function PageArea({ reading }: { reading: Reading | null }) {
       </View>
       <NativePages />
       {reading && stage?.status === 'showing' && <WayBack place={reading.visit.place} />}
+      {reading && isOnText && <TranslationLayer document={reading.document} />}
       {stage?.status === 'opening' && <Opening />}
       {documentId !== null && <Unavailable documentId={documentId} stage={stage} />}
     </View>
