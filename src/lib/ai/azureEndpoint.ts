@@ -1,4 +1,4 @@
-import { FieldError, unwrapPasted } from './pasted'
+import { FieldError, unwrapSetting } from './pasted'
 
 const LOOPBACK = /^(localhost|127\.0\.0\.1)$/
 const PORTAL = /^(portal|ai|oai|ml)\.azure\.com$/
@@ -22,7 +22,7 @@ function parseAddress(text: string) {
 
 /** Keeps only the origin. A deployment's full target URI also gives its name and API version. */
 export function parseAzureEndpoint(typed: string): AzureTarget {
-  const text = unwrapPasted(typed).replace(/\.$/, '')
+  const text = unwrapSetting(typed).replace(/\.$/, '')
   if (!text) return { endpoint: null }
   const url = parseAddress(text)
   const isLoopback = LOOPBACK.test(url.hostname)

@@ -16,3 +16,12 @@ export function unwrapPasted(typed: string) {
     .replace(ASSIGNMENT, '')
     .replace(WRAPPING, '')
 }
+
+const LOOKS_LIKE_A_KEY = /^(sk-|AIza|AQ\.)[\w-]{20,}$|^[A-Za-z\d]{32,}$/
+
+/** For a field that is stored in the clear and put into addresses, where a key must never end up. */
+export function unwrapSetting(typed: string) {
+  const text = unwrapPasted(typed)
+  if (LOOKS_LIKE_A_KEY.test(text)) throw new FieldError('This looks like a key. Paste it into the key field.')
+  return text
+}

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { ADAPTERS } from './adapters'
 import { parseAzureEndpoint } from './azureEndpoint'
-import { FieldError, unwrapPasted } from './pasted'
+import { FieldError, unwrapSetting } from './pasted'
 import type { Connection, ProviderId } from './types'
 
 export const settingsSchema = z.object({
@@ -16,19 +16,15 @@ export type SettingName = keyof ProviderSettings
 
 export const NO_SETTINGS: ProviderSettings = { model: '', endpoint: null, deployment: null, apiVersion: null }
 
-/** These fields are stored in the clear and put in addresses, so a key pasted into one must not be kept. */
-const LOOKS_LIKE_A_KEY = /^(sk-|AIza|AQ\.).{20}|[A-Za-z\d]{32}/
-
 function parseName(typed: string, what: string) {
-  const name = unwrapPasted(typed).replace(/^models\//, '')
-  if (LOOKS_LIKE_A_KEY.test(name)) throw new FieldError('This looks like a key. Paste it into the key field.')
+  const name = unwrapSetting(typed).replace(/^models\//, '')
   if (name && !/^\w[\w.:@/-]{0,127}$/.test(name))
     throw new FieldError(`A ${what} name has only letters, digits and marks such as - and . with no spaces.`)
   return name
 }
 
 function parseApiVersion(typed: string) {
-  const version = unwrapPasted(typed)
+  const version = unwrapSetting(typed)
     .toLowerCase()
     .replace(/^\??api-version=/, '')
   // These all mean the current API, which takes no version.
