@@ -5,6 +5,8 @@ body {
   height: 100%;
   margin: 0;
   overflow: hidden;
+  /* A swipe to the right turns the page, and must not also go back in the browser's history. */
+  overscroll-behavior: none;
   background: var(--desk, transparent);
   -webkit-text-size-adjust: none;
   text-size-adjust: none;

@@ -1,4 +1,6 @@
+import { isEqual } from 'es-toolkit'
 import type { PDFPageProxy } from 'pdfjs-dist'
+import type { ViewRect } from '../../src/lib/viewer/textSurface'
 import {
   AnnotationMode,
   GenericL10n,
@@ -10,7 +12,6 @@ import {
   type PDFLinkService,
 } from '../pdfjs'
 import { overlapOf, type PageBox } from './layout'
-import type { ViewRect } from '../../src/lib/viewer/textSurface'
 
 /** A larger page is drawn coarsely, with a sharp canvas of this size over the part in view. */
 export const MOST_CANVAS_PIXELS = 5.9e6
@@ -29,6 +30,7 @@ export function createPageSlot(number: number, { eventBus, ...layerProperties }:
   element.className = 'slot pdfViewer'
   let view: PDFPageView | undefined
   let box: PageBox
+  let focus: PageBox | null = null
   let isUnreadable = false
 
   const viewScale = () => box.scale / PixelsPerInch.PDF_TO_CSS_UNITS
@@ -82,14 +84,23 @@ export function createPageSlot(number: number, { eventBus, ...layerProperties }:
       element.append(notice)
     },
 
-    sharpen(window: ViewRect | null) {
-      if (!view) return
-      if (view.scale !== viewScale()) view.update({ scale: viewScale() })
-      const part = window && overlapOf(box, window)
-      const [minX, minY] = part ? [part.x - box.x, part.y - box.y] : [0, 0]
-      view.updateVisibleArea(part && { minX, minY, maxX: minX + part.width, maxY: minY + part.height })
+    sharpen() {
+      if (view && view.scale !== viewScale()) view.update({ scale: viewScale() })
     },
 
+    /** Names the part that gets the sharp canvas, on a page too large to be sharp all over. */
+    focusOn(window: ViewRect | null) {
+      const part = window && overlapOf(box, window)
+      const next = part && { ...part, x: part.x - box.x, y: part.y - box.y, scale: box.scale }
+      // Told the same part again, pdf.js may draw it again, for ever.
+      if (!view || isEqual(next, focus)) return
+      focus = next
+      view.updateVisibleArea(
+        next && { minX: next.x, minY: next.y, maxX: next.x + next.width, maxY: next.y + next.height },
+      )
+    },
+
+    isDrawn: () => Boolean(view?.canvas),
     isSharp: () => isUnreadable || (view !== undefined && !unfinished()),
 
     /** Undefined when there is nothing to begin. */

@@ -7,7 +7,7 @@ import type { Stage } from './stage'
 const MOST_PAGES = 5
 /** Leaves room under 30 million for the one canvas that is being drawn to replace another. */
 const MOST_PIXELS = 30e6 - MOST_CANVAS_PIXELS
-/** A zoom or resize has ended when the size has held for this long. */
+/** A scroll, zoom or resize has ended when nothing has moved for this long. */
 const SETTLE_MS = 120
 
 interface PagesParts {
@@ -23,8 +23,9 @@ export function createPages({ document: { pdf, watch }, stage, content, services
   const events = createNanoEvents<{ added(slot: PageSlot): void; sharp(): void }>()
   const slots = new Map<number, PageSlot>()
   let wanted: number[] = []
-  let currentWidth = { page: 0, width: 0 }
+  let current = { page: 0, width: 0 }
   let isResizing = false
+  let isScrolling = false
 
   function pixelsOf(page: number) {
     const { width, height } = stage.boxOf(page)
@@ -74,7 +75,11 @@ export function createPages({ document: { pdf, watch }, stage, content, services
   function drawNext() {
     if (signal.aborted || isResizing) return
     const inView = stage.pagesInView()
-    for (const slot of slots.values()) slot.sharpen(inView.includes(slot.number) ? stage.view() : null)
+    for (const slot of slots.values()) {
+      slot.sharpen()
+      if (!inView.includes(slot.number)) slot.focusOn(null)
+      else if (!isScrolling) slot.focusOn(stage.view())
+    }
     const next = wanted.map((page) => slots.get(page)!).find((slot) => !slot.isSharp())
     if (!next || !inView.includes(next.number)) events.emit('sharp')
     const drawing = next?.draw()
@@ -84,19 +89,20 @@ export function createPages({ document: { pdf, watch }, stage, content, services
 
   const settle = debounce(
     () => {
-      isResizing = false
+      isResizing = isScrolling = false
       drawNext()
     },
     SETTLE_MS,
     { signal },
   )
 
-  function noticeResizing() {
-    const previous = currentWidth
-    currentWidth = { page: stage.page(), width: stage.boxOf(stage.page()).width }
-    if (previous.page !== currentWidth.page || previous.width === currentWidth.width) return
-    if (!slots.get(stage.page())?.element.querySelector('canvas')) return
-    isResizing = true
+  /** Drawing anew at every step of a gesture would only make it stutter. */
+  function noticeMovement() {
+    const previous = current
+    current = { page: stage.page(), width: stage.boxOf(stage.page()).width }
+    if (previous.page !== current.page || !slots.get(current.page)?.isDrawn()) return
+    if (previous.width === current.width) isScrolling = true
+    else isResizing = true
     settle()
   }
 
@@ -109,7 +115,7 @@ export function createPages({ document: { pdf, watch }, stage, content, services
   }
 
   function refresh() {
-    noticeResizing()
+    noticeMovement()
     wanted = choosePages()
     removeAllBut(wanted)
     for (const page of wanted) {

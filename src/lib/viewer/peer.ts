@@ -54,7 +54,7 @@ export function createPeer<Own extends Calls, Remote extends Calls>(parts: {
 
   let receive: (message: unknown) => void
   const rpc = createBirpc<Record<string, (input: unknown) => unknown>, typeof functions, false>(functions, {
-    post: parts.post,
+    post: (message) => void parts.post(message),
     on: (listener) => (receive = listener),
     proxify: false,
     timeout: -1,

@@ -1,0 +1,53 @@
+import { fromBridgeText, toBridgeText } from '../../src/lib/viewer/bridgeText'
+import type { PdfSource } from '../../src/lib/viewer/pdfEngine'
+import { surfaceEventSchemas, type TextSurfaceEvents } from '../../src/lib/viewer/textSurface'
+import { createViewerClient } from '../../src/lib/viewer/viewerClient'
+
+export const VIEWER_PAGE = 'build/viewer/viewer.html'
+
+type EventName = keyof TextSurfaceEvents
+
+/** The app's own viewer client, speaking as on a device: in strings, about files that it holds in memory. */
+export function createDeviceApp() {
+  const files = new Map<string, Uint8Array>()
+  const log: { name: EventName; event: unknown }[] = []
+  const bridge = { bytes: 0, messages: 0 }
+  const client = createViewerClient({
+    files: { readRange: async (path, begin, end) => new Uint8Array(files.get(path)!.subarray(begin, end)) },
+    outdatedMessage: 'Update the WebView',
+  })
+  client.setTheme({ scheme: 'light', desk: '#EFEDE8', accent: '#C4704B' })
+  for (const name of Object.keys(surfaceEventSchemas) as EventName[]) {
+    client.surface.on(name, (event) => log.push({ name, event }))
+  }
+
+  function counted(text: string) {
+    bridge.bytes += Buffer.byteLength(text)
+    bridge.messages++
+    return text
+  }
+
+  const events = <Name extends EventName>(name: Name) =>
+    log.filter((entry) => entry.name === name).map(({ event }) => event as TextSurfaceEvents[Name])
+
+  return {
+    ...client,
+    /** What has crossed, both ways. */
+    bridge,
+    events,
+    last: <Name extends EventName>(name: Name) => events(name).at(-1),
+
+    store(bytes: Uint8Array, password?: string): PdfSource {
+      const path = `documents/${files.size}.pdf`
+      files.set(path, bytes)
+      return { path, size: bytes.length, password }
+    },
+
+    /** Returns the function that takes the viewer's messages. */
+    connect(send: (text: string) => void) {
+      const receive = client.link.connect((message) => send(counted(toBridgeText(message))))
+      return (text: string) => receive(fromBridgeText(counted(text)))
+    },
+  }
+}
+export type DeviceApp = ReturnType<typeof createDeviceApp>

@@ -1,0 +1,35 @@
+import { resolve } from 'node:path'
+import { pathToFileURL } from 'node:url'
+import type { Page } from '@playwright/test'
+import { createDeviceApp, VIEWER_PAGE } from './deviceApp'
+
+/** Loads the built viewer as Android's WebView would hold it, and loads it again whenever the app restarts it. */
+export async function viewerInChromium(page: Page) {
+  const app = createDeviceApp()
+  let receive: (text: string) => void
+  await page.exposeFunction('toApp', (text: string) => receive(text))
+  await page.addInitScript('window.ReactNativeWebView = { postMessage: (text) => void toApp(text) }')
+
+  const send = (text: string) =>
+    page
+      .evaluate((data) => document.dispatchEvent(new MessageEvent('message', { data })), text)
+      // A message to a WebView that has gone is lost.
+      .catch(() => {})
+
+  async function load() {
+    await page.goto(pathToFileURL(resolve(VIEWER_PAGE)).href)
+    receive = app.connect(send)
+  }
+  app.link.state.subscribe(({ stopped }) => stopped || load())
+  await load()
+  return app
+}
+
+/** Runs in a viewer, ours or pdf.js's own. */
+export function measureHeld() {
+  const canvases = [...document.querySelectorAll<HTMLCanvasElement>('[data-page-number] canvas')]
+  return {
+    pages: new Set(canvases.map((canvas) => canvas.closest('[data-page-number]'))).size,
+    megapixels: canvases.reduce((sum, { width, height }) => sum + width * height, 0) / 1e6,
+  }
+}
