@@ -25,20 +25,24 @@ function Source({ text }: { text: string }) {
   const [isOpen, setIsOpen] = useState(false)
   return (
     <View style={[styles.source, { borderColor: useColors().border }]}>
-      <Touchable
-        aria-label="Source text"
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-        style={styles.row}
-      >
-        <Text variant="label" color="muted">
-          Source
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={1} style={styles.preview}>
-          {isOpen ? '' : text}
-        </Text>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="muted" />
-      </Touchable>
+      <View style={styles.row}>
+        <Touchable
+          aria-label="Source"
+          aria-expanded={isOpen}
+          onPress={() => setIsOpen(!isOpen)}
+          style={styles.toggle}
+        >
+          <Icon name={isOpen ? 'chevron-down' : 'chevron-forward'} size={14} color="muted" />
+          <Text variant="label" color="muted">
+            Source
+          </Text>
+        </Touchable>
+        {!isOpen && (
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.preview}>
+            {text}
+          </Text>
+        )}
+      </View>
       {isOpen && (
         <Text selectable color="muted" style={styles.sourceText}>
           {text}
@@ -98,6 +102,7 @@ export function TranslationBody({ translation, onRetry }: { translation: Transla
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   source: { borderBottomWidth: 1 },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   preview: { flex: 1 },
   sourceText: { paddingBottom: space.md },
   answer: { gap: space.sm, paddingVertical: space.md },
