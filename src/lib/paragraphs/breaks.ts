@@ -30,7 +30,9 @@ export function stopsShort(line: Line, next: Line, margins: Margins): boolean {
 export function startsWithRunInHeading(line: Line, textFont: string): boolean {
   if (line.fonts[0] === textFont || !line.fonts.includes(textFont) || !/^[\p{Lu}\d]/u.test(line.lead))
     return false
-  return line.lead.length > 4 && /[.:—]/.test(line.text.slice(line.lead.length - 1, line.lead.length + 1))
+  const setOff =
+    line.widestGap > 0.8 || /[.:—]/.test(line.text.slice(line.lead.length - 1, line.lead.length + 1))
+  return line.lead.length > 4 && setOff
 }
 
 /** Cuts a stack into paragraphs. */
@@ -55,21 +57,26 @@ function startsParagraph(
   const indent = (line.left - above.left) / em
   const runsOn = !finished && (startsInLowerCase(line.text) || endsInHyphen(above.text))
 
-  if (startsWithBullet(line.text)) return true
+  if (
+    startsWithBullet(line.text) &&
+    (finished || short || Math.abs(indent) > 0.1 || startsWithBullet(paragraph[0]!.text))
+  )
+    return true
   if (!sameSize(above.size, line.size)) {
     const sharesFont = line.fonts.some((font) => above.fonts.includes(font))
     if (gap > LEAST_GAP || short || !(runsOn || sharesFont)) return true
   }
   if (isCode(above, style) && isCode(line, style)) return gap > 0.6
   if (isDisplayed(line, margins) !== isDisplayed(above, margins) && (short || gap > LEAST_GAP)) return true
-  if (isCentredPair(above, line, margins)) return gap > LEAST_GAP || above.font !== line.font
+  if (isCentredPair(above, line, margins) || isFlushRight(lines, margins))
+    return gap > LEAST_GAP || above.font !== line.font
   if (runsOn && !(short && gap > LEAST_GAP))
     return short && margins.right - above.right > 0.5 * widthOf(margins)
-  if (gap > LEAST_GAP && (finished || short || gap > 0.6 || changesFont(above, line))) return true
+  // Where indents mark paragraphs, a little more room above a full line is only for a tall symbol.
+  const leastGap = !short && style.indents(em) && !changesFont(above, line) ? 2 * LEAST_GAP : LEAST_GAP
+  if (gap > leastGap && (finished || short || gap > 0.6 || changesFont(above, line))) return true
   if (short) return finished || !isWrappedHeading(paragraph, line, margins)
-  if (changesFont(above, line) && (finished ? startsWithSectionNumber(line.text) : paragraph.length <= 2)) {
-    if (finished || (!/^\P{Lu}/u.test(line.text) && below?.font === line.font)) return true
-  }
+  if (finished ? opensHeading(above, line, below, margins) : endsHeading(paragraph, line)) return true
 
   const opening = paragraph[0]!
   if (startsListItem(line.text) && startsListItem(opening.text) && Math.abs(line.left - opening.left) < em) {
@@ -111,9 +118,33 @@ function wrapsAroundFigure(line: Line, above: Line | undefined, below: Line, fin
 const changesFont = (above: Line, line: Line) =>
   !line.fonts.includes(above.font) && !above.fonts.includes(line.font)
 
+/** A line all in another font, which is numbered or ends short without a stop. */
+const opensHeading = (above: Line, line: Line, below: Line | undefined, margins: Margins) =>
+  changesFont(above, line) &&
+  (startsWithSectionNumber(line.text) || (!endsClause(line.text) && stopsShort(line, below ?? line, margins)))
+
+/** The lines so far have none of the font in which a new sentence now starts. */
+const endsHeading = (paragraph: Line[], line: Line) =>
+  paragraph.length <= 3 &&
+  /^\p{Lu}/u.test(line.text) &&
+  line.fonts[0] !== paragraph[0]!.font &&
+  paragraph.every((above) => !above.fonts.includes(line.font) && !above.monospace)
+
+/** A side bar may be set against its right margin, so that hardly two lines start together. */
+function isFlushRight(lines: Line[], margins: Margins): boolean {
+  if (!margins.justified || lines.length < 3) return false
+  const some = lines.slice(0, 8)
+  const aligned = (line: Line) =>
+    some.some((other) => other !== line && Math.abs(other.left - line.left) < 0.1)
+  return (
+    some.every((line) => margins.right - line.right < 0.3 * line.size) &&
+    some.filter(aligned).length < some.length / 3
+  )
+}
+
 /** A formula on a line of its own. */
 const isDisplayed = (line: Line, margins: Margins) =>
-  !line.wordy && line.left > margins.left + 1.5 * line.size
+  !line.wordy && line.left > margins.left + 1.5 * line.size && !/^\p{Lu}{3}\.?$/u.test(line.text)
 
 /** Lines of a centred title or caption are ragged on both sides, which says nothing about paragraphs. */
 function isCentredPair(above: Line, line: Line, margins: Margins): boolean {

@@ -1,4 +1,12 @@
-const UNUSUAL = /[\p{Cc}\uFB00-\uFFFF]/u
+import { UNSPACED_SCRIPT } from './wording'
+
+/** Justified Chinese and Japanese is spread out enough for pdf.js to see spaces. */
+const SPACE_IN_UNSPACED_SCRIPT = new RegExp(
+  `(?<=${UNSPACED_SCRIPT.source}) (?=${UNSPACED_SCRIPT.source})`,
+  'gu',
+)
+const UNUSUAL = /[\p{Cc}\u3000-\u9FFF\uFB00-\uFFFF]/u
+const LETTER_SPACED = /^(?:\p{sc=Latin} ){4,}\p{sc=Latin}$/u
 const UNPRINTABLE = /[\p{Cc}\uFFFD-\uFFFF]/gu
 const LIGATURES_AND_SHAPED_LETTERS = /[\uFB00-\uFDFF\uFE70-\uFEFC]+/g
 /**
@@ -24,12 +32,16 @@ const TEX_CHARACTERS: Record<string, string> = {
 }
 const TEX_CODES = new RegExp(`[${Object.keys(TEX_CHARACTERS).join('')}]`, 'g')
 
-/** Spells out ligatures and shaped letters, and drops codes that stand for no character. */
+/** Spells out ligatures and shaped letters, closes up a letter-spaced word, and drops codes that stand for no character. */
 export function plainCharacters(text: string): string {
+  if (text[1] === ' ' && LETTER_SPACED.test(text)) return text.replaceAll(' ', '')
   if (!UNUSUAL.test(text)) return text
   return text
-    .replace(TEX_CODES, (code) => (/\p{Ll}{3}|\p{Ll}\p{Cc}\p{Ll}/u.test(text) ? TEX_CHARACTERS[code]! : code))
+    .replace(TEX_CODES, (code) =>
+      /\p{Ll}{3}|\p{Ll}\p{Cc}\p{Ll}|\p{Cc}\p{Ll}{2}/u.test(text) ? TEX_CHARACTERS[code]! : code,
+    )
     .replace(UNPRINTABLE, '')
+    .replace(SPACE_IN_UNSPACED_SCRIPT, '')
     .replace(REVERSED_LIGATURE, '$2$1')
     .replace(LIGATURES_AND_SHAPED_LETTERS, (forms) => forms.normalize('NFKC'))
 }

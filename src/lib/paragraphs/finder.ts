@@ -1,13 +1,13 @@
 import type { DocumentText, Paragraph, TapResult } from '../pdf/documentText'
-import type { PagePoint, PageRect } from '../pdf/geometry'
+import type { PagePoint } from '../pdf/geometry'
 import type { Part } from './continuation'
-import { displayedBox } from './frame'
+
 import { blockAt } from './hitTest'
-import { boxAround, heightOf, horizontalOverlap, widthOf } from './model'
+
 import { createPageStore, type PageSource } from './pageStore'
 import { partAt, partsOfParagraph } from './paragraphParts'
-import { joinLines, linesOf } from './paragraphText'
-import { splitWhere } from './statistics'
+import { paragraphText } from './paragraphText'
+import { rectsOf } from './rects'
 
 /** Half a fingertip on a page shown at about its printed size. */
 const DEFAULT_REACH = 12
@@ -31,8 +31,14 @@ export function createFinder(source: PageSource): ParagraphFinder {
 
   async function paragraphOf(parts: Part[]): Promise<Paragraph> {
     const spelling = await store.spellingAround(parts[0]!.layout.page)
-    const lines = parts.flatMap((part) => linesOf(part.block))
-    return { text: joinLines(lines, spelling), rects: rectsOf(parts) }
+
+    return {
+      text: paragraphText(
+        parts.map((part) => part.block),
+        spelling,
+      ),
+      rects: rectsOf(parts),
+    }
   }
 
   return {
@@ -71,19 +77,4 @@ export function createFinder(source: PageSource): ParagraphFinder {
       return { paragraphs, pagesWithoutText }
     },
   }
-}
-
-/** One rectangle for each stretch of the paragraph that nothing else interrupts. */
-function rectsOf(parts: Part[]): PageRect[] {
-  const boxOf = (part: Part) => boxAround(linesOf(part.block))
-  return splitWhere(parts, (part, stretch) => {
-    const previous = stretch[stretch.length - 1]!
-    if (part.layout.page !== previous.layout.page || part.index !== previous.index + 1) return true
-    const [upper, lower] = [boxOf(previous), boxOf(part)]
-    return horizontalOverlap(upper, lower) <= 0 || Math.abs(lower.top - upper.bottom) > 3 * part.block.size
-  }).map((stretch) => {
-    const { layout, index } = stretch[0]!
-    const box = displayedBox(layout.blocks[index]!.frame, boxAround(stretch.map(boxOf)))
-    return { page: layout.page, x: box.left, y: box.top, width: widthOf(box), height: heightOf(box) }
-  })
 }

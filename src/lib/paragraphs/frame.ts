@@ -1,23 +1,32 @@
-import type { Box } from './model'
+import { type Box, boxAround } from './model'
 
 /** Maps the displayed page to coordinates in which its text reads left to right, top to bottom. */
 export interface Frame {
   /** Quarter turns, clockwise, of the text as displayed. */
   turns: number
+  /** How far the lines of a crooked scan sink for each point of their length. */
+  slope: number
   /** Right-to-left pages are mirrored, so that indents and column order need no rules of their own. */
   mirrored: boolean
 }
 
-export function intoFrame({ turns, mirrored }: Frame, x: number, y: number): [number, number] {
-  const along = turns === 0 ? x : turns === 1 ? y : turns === 2 ? -x : -y
-  const down = turns === 0 ? y : turns === 1 ? -x : turns === 2 ? -y : x
-  return [mirrored ? -along : along, down]
+type Point = [x: number, y: number]
+
+export const turned = (turns: number, x: number, y: number): Point =>
+  turns === 0 ? [x, y] : turns === 1 ? [y, -x] : turns === 2 ? [-x, -y] : [-y, x]
+
+/** A rotation through an angle small enough to equal its sine. */
+export const levelled = (slope: number, x: number, y: number): Point => [x + slope * y, y - slope * x]
+
+export function intoFrame({ turns, slope, mirrored }: Frame, pageX: number, pageY: number): Point {
+  const [x, y] = levelled(slope, ...turned(turns, pageX, pageY))
+  return [mirrored ? -x : x, y]
 }
 
-export function displayedBox({ turns, mirrored }: Frame, box: Box): Box {
-  const back = { turns: (4 - turns) % 4, mirrored: false }
-  const side = mirrored ? -1 : 1
-  const [x1, y1] = intoFrame(back, side * box.left, box.top)
-  const [x2, y2] = intoFrame(back, side * box.right, box.bottom)
-  return { left: Math.min(x1, x2), right: Math.max(x1, x2), top: Math.min(y1, y2), bottom: Math.max(y1, y2) }
+export function displayedBox({ turns, slope, mirrored }: Frame, { left, right, top, bottom }: Box): Box {
+  const corner = (frameX: number, frameY: number): Box => {
+    const [x, y] = turned((4 - turns) % 4, ...levelled(-slope, mirrored ? -frameX : frameX, frameY))
+    return { left: x, right: x, top: y, bottom: y }
+  }
+  return boxAround([corner(left, top), corner(right, top), corner(left, bottom), corner(right, bottom)])
 }

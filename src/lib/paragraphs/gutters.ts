@@ -31,7 +31,9 @@ export function isGutter(before: Fragment, after: Fragment, near: SpanGrid<Fragm
     }
   }
   if (after.left - before.right > 2 * em && edges.length >= 3) return true
-  return edges.some((edge) => countOf(edges, (other) => Math.abs(other - edge) < 0.1 * em) >= 3)
+  // Wide spaces in three lines running may line up by chance; in five they do not.
+  const fewest = after.left - before.right < 1.1 * em ? 5 : 3
+  return edges.some((edge) => countOf(edges, (other) => Math.abs(other - edge) < 0.12 * em) >= fewest)
 }
 
 /** Whether the line just above or below has text over the blank between two fragments. */

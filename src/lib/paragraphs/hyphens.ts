@@ -77,3 +77,25 @@ function hyphenates(pages: PageSpelling[]): boolean {
   const broken = pages.reduce((sum, page) => sum + page.brokenWords, 0)
   return lines < 60 || broken > 1 + 0.005 * lines
 }
+
+/**
+ * pdf.js drops a hyphen that the file marks as soft, which leaves a word in two halves.
+ * `leavesRoom` says that a justified line stops a hyphen's width short of the margin.
+ */
+export function lostItsHyphen(
+  lineEnd: string,
+  nextLine: string,
+  leavesRoom: boolean,
+  spelling: () => PageSpelling[],
+): boolean {
+  const head = lastWord(lineEnd).toLowerCase()
+  const tail = firstWord(nextLine)
+  if (head.length < 2 || tail.length < 2 || tail !== tail.toLowerCase()) return false
+  const known = isEnglishWord(head + tail)
+  if (known && leavesRoom) return true
+  if (!known && !leavesRoom) return false
+  // Each half is on the page once, here.
+  const isWord = (word: string) =>
+    isEnglishWord(word) || countSpelling(spelling(), word, (_before, after) => !startsWithLetter(after)) > 1
+  return !isWord(head) || !isWord(tail)
+}

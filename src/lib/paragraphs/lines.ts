@@ -85,7 +85,7 @@ function sameLine(end: Fragment, next: Fragment, atStart: boolean, near: SpanGri
   }
   // With only a line or two in each column, no run of lines shows the gutter.
   if (
-    gap > 1.1 &&
+    gap > 0.9 &&
     Math.min(widthOf(end), widthOf(next)) > NARROWEST_COLUMN * em &&
     !isBridged(end, next, near)
   )

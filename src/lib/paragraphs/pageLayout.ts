@@ -1,5 +1,5 @@
 import { splitStack } from './breaks'
-import { gatherCaptions } from './captions'
+import { gatherCaptions, joinCaptionColumns } from './captions'
 import { attachEquations } from './equations'
 import type { Frame } from './frame'
 import { findFurniture } from './furniture'
@@ -25,6 +25,7 @@ export interface PageLayout {
   blocks: PlacedBlock[]
   style: TypeStyle
   fonts: Set<string>
+  scanned: boolean
   /** The length of the page's diagonal, to compare type on pages of different sizes. */
   scale: number
 }
@@ -34,7 +35,7 @@ export function layOutPage(page: number, own: PageLines, neighbours: PageLines[]
   const scaleOf = ({ width, height }: PageLines) => Math.hypot(width, height)
   const alike = neighbours.filter((other) => sameSize(scaleOf(other), scaleOf(own)))
   const mainChains = (lines: PageLines) => lines.layers[0]?.chains ?? []
-  const style = measureTypeStyle(mainChains(own), alike.flatMap(mainChains))
+  const style = measureTypeStyle(mainChains(own), own.scanned ? [] : alike.flatMap(mainChains))
   const furniture = findFurniture(own, alike, style.bodySize)
   let columns: Margins[] | undefined
   const columnsElsewhere = () => (columns ??= alike.flatMap((other) => columnsOf(mainChains(other), style)))
@@ -48,7 +49,7 @@ export function layOutPage(page: number, own: PageLines, neighbours: PageLines[]
     }))
   })
   const fonts = new Set(own.layers[0]?.lines.map((line) => line.font))
-  return { page, blocks, style, fonts, scale: scaleOf(own) }
+  return { page, blocks, style, fonts, scanned: own.scanned, scale: scaleOf(own) }
 }
 
 function findBlocks(
@@ -78,7 +79,9 @@ function findBlocks(
   )
   for (const block of blocks) block.role = roleOf(block, surroundings)
   markTextCells(blocks, style)
-  const ordered = gatherRows(attachEquations(gatherCaptions(inReadingOrder(blocks))))
+  const ordered = gatherRows(
+    attachEquations(gatherCaptions(inReadingOrder(joinCaptionColumns(blocks, style)), style)),
+  )
   for (const block of ordered) if (isPlainHeading(block)) block.role = 'heading'
   return ordered
 }

@@ -1,7 +1,8 @@
-import { continues, mayGoOn, mayResume, type Part, sameFlow } from './continuation'
+import { isText } from './block'
+import { continues, type Part, sameFlow } from './continuation'
 import type { Block } from './model'
 import type { PageLayout } from './pageLayout'
-import { endsClause, startsInLowerCase } from './wording'
+import { endsClause, endsSentence, startsInLowerCase, startsWithBullet } from './wording'
 
 /** Gives nothing for a page that does not exist or cannot be read. */
 export type LayoutSource = (page: number) => Promise<PageLayout | undefined>
@@ -29,6 +30,24 @@ export async function partsOfParagraph(part: Part, layoutOf: LayoutSource): Prom
   for (let next; (next = await linked(parts[0]!, -1, layoutOf));) parts.unshift(next)
   for (let next; (next = await linked(parts[parts.length - 1]!, 1, layoutOf));) parts.push(next)
   return parts
+}
+
+/** Quick tests that spare most paragraphs a look at another page. */
+function mayGoOn(block: Block): boolean {
+  const { last, margins } = block
+  const room = (margins.right - last.right) / last.size
+  return (
+    isText(block) &&
+    (block.displayAfter !== undefined || room < (margins.justified ? 1 : 10) || !endsSentence(last.text))
+  )
+}
+
+function mayResume(block: Block): boolean {
+  const { first, lines } = block
+  const indented = lines.length > 1 && first.left > lines[1]!.left + 0.55 * first.size
+  return (
+    isText(block) && !startsWithBullet(first.text) && (!indented || /^(?:\p{Ll}|Where\b)/u.test(first.text))
+  )
 }
 
 /** Two parts are linked only if each is the other's nearest, so a tap on either gives the same paragraph. */

@@ -1,5 +1,5 @@
-import { keepsHyphen } from './hyphens'
-import type { Block, Line } from './model'
+import { keepsHyphen, lostItsHyphen } from './hyphens'
+import type { Block, Line, Margins } from './model'
 import { isEnglishWord, lastWord, type PageSpelling } from './vocabulary'
 import { UNSPACED_SCRIPT } from './wording'
 
@@ -8,28 +8,34 @@ export const linesOf = ({ displayBefore, lines, displayAfter }: Block): Line[] =
     ? [...(displayBefore?.lines ?? []), ...lines, ...(displayAfter?.lines ?? [])]
     : lines
 
-const UNSPACED_GAP = new RegExp(`(?<=${UNSPACED_SCRIPT.source}) (?=${UNSPACED_SCRIPT.source})`, 'gu')
-
-/** Joins lines into running text. */
-export function joinLines(lines: Line[], spelling: () => PageSpelling[]): string {
+/** The running text of a paragraph's blocks. `spelling` is called only if a hyphen needs it. */
+export function paragraphText(blocks: Block[], spelling: () => PageSpelling[]): string {
   let text = ''
-  lines.forEach((line, index) => {
-    const next = lines[index + 1]
-    text += next ? withLineEnd(line.text, next.text, spelling) : line.text
-  })
-  return text.replaceAll('\u00AD', '').replace(UNSPACED_GAP, '').normalize('NFC')
+  let previous: [Line, Margins] | undefined
+  for (const block of blocks) {
+    for (const line of linesOf(block)) {
+      if (previous) text += withLineEnd(...previous, line.text, spelling)
+      previous = [line, block.margins]
+    }
+  }
+  return (text + previous![0].text).normalize('NFC')
 }
 
-function withLineEnd(text: string, next: string, spelling: () => PageSpelling[]): string {
+function withLineEnd(line: Line, margins: Margins, next: string, spelling: () => PageSpelling[]): string {
+  const { text } = line
   const end = text.slice(-2)
-  if (/\S[-\u2010\u00AD]$/.test(end)) {
+  if (/\S[-\u2010]$/.test(end)) {
     const stem = text.slice(0, -1)
     if (isSuspended(stem, next)) return `${stem}- `
     return keepsHyphen(stem, next, spelling()) ? `${stem}-` : stem
   }
-  if (/\S[–—/]$/.test(end) || UNSPACED_SCRIPT.test(end.slice(-1) + next[0]) || endsInsideAddress(text, next))
-    return text
-  return `${text} `
+  const room = (margins.right - line.right) / line.size
+  const joined =
+    /\S[–—/]$/.test(end) ||
+    UNSPACED_SCRIPT.test(end.slice(-1) + next[0]) ||
+    endsInsideAddress(text, next) ||
+    (room > 0.15 && lostItsHyphen(text, next, margins.justified && room < 0.5, spelling))
+  return joined ? text : `${text} `
 }
 
 /** "pre-" before "and post-test" waits for the second half of another word. */
@@ -41,6 +47,8 @@ function isSuspended(stem: string, next: string): boolean {
 
 /** Web addresses are broken after a dot or a colon, without a hyphen. */
 function endsInsideAddress(text: string, next: string): boolean {
-  const word = text.slice(text.lastIndexOf(' ') + 1)
-  return /^\W?(?:https?:|www\.)/.test(word) && /[.:_=?&]$/.test(word) && /^[\p{Ll}\d/]\S*[./]/u.test(next)
+  if (!'.:_=?&'.includes(text[text.length - 1]!)) return false
+  return (
+    /^\W?(?:https?:|www\.)/.test(text.slice(text.lastIndexOf(' ') + 1)) && /^[\p{Ll}\d/]\S*[./]/u.test(next)
+  )
 }

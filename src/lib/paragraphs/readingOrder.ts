@@ -1,5 +1,5 @@
 import { isText } from './block'
-import { type Block, type Box, boxAround } from './model'
+import { type Block, type Box, boxAround, horizontalOverlap } from './model'
 import { splitWhere } from './statistics'
 
 /** Real layouts nest a few levels deep; the cap keeps a page of scattered marks linear. */
@@ -14,7 +14,7 @@ export function inReadingOrder(blocks: Block[], depth = 0): Block[] {
   if (blocks.length <= 1) return blocks
   const sorted = [...blocks].sort((a, b) => a.top - b.top || a.left - b.left)
   if (depth >= DEEPEST_NESTING) return sorted
-  return regionsOf(bandsOf(sorted)).flatMap((region) => {
+  return pastMidPageFloats(regionsOf(bandsOf(sorted))).flatMap((region) => {
     const columns = columnsOf(region)
     return columns.length > 1 ? columns.flatMap((column) => inReadingOrder(column, depth + 1)) : region
   })
@@ -70,8 +70,8 @@ function regionsOf(bands: Block[][]): Block[][] {
 function startsAfresh(region: Block[], band: Block[], covered: Interval[]): boolean {
   const recent = region.slice(-MOST_GUTTERS)
   const inLeftColumn = (box: Box) => box.right <= covered[0]![1]
-  const upperRight = recent.filter((block) => !inLeftColumn(block) && block.role === 'prose').pop()
-  const upperLeft = recent.filter((block) => inLeftColumn(block) && block.role === 'prose').pop()
+  const upperRight = recent.filter((block) => !inLeftColumn(block) && isRunningText(block)).pop()
+  const upperLeft = recent.filter((block) => inLeftColumn(block) && isRunningText(block)).pop()
   const lowerLeft = band.find(inLeftColumn)
   if (!upperRight || !upperLeft || !lowerLeft) return false
   const blank = band[0]!.top - boxAround(recent).bottom
@@ -79,6 +79,37 @@ function startsAfresh(region: Block[], band: Block[], covered: Interval[]): bool
     blank > 1.5 * upperRight.size &&
     upperLeft.last.order < upperRight.first.order &&
     upperRight.last.order < lowerLeft.first.order
+  )
+}
+
+/** Columns usually start again under a wide figure, but where the file runs each one past it, so do we. */
+function pastMidPageFloats(regions: Block[][]): Block[][] {
+  const result: Block[][] = []
+  let lastText = -1
+  for (const region of regions) {
+    const upper = result[lastText]
+    const text = region.filter(isRunningText)
+    if (upper && text.length > 0 && runsPast(upper.filter(isRunningText), text))
+      result[lastText] = [...upper, ...region]
+    else {
+      if (text.length > 0) lastText = result.length
+      result.push(region)
+    }
+  }
+  return result
+}
+
+const isRunningText = (block: Block) => isText(block) && block.lines.length > 1
+
+function runsPast(upper: Block[], lower: Block[]): boolean {
+  if (upper.length + lower.length > 60) return false
+  const [[upperLeft, upperRight], [lowerLeft]] = [splitAtGutters(upper), splitAtGutters(lower)]
+  if (!upperLeft || !upperRight || !lowerLeft || splitAtGutters([...upper, ...lower]).length < 2) return false
+  const drawnFirst = (column: Block[]) => Math.min(...column.map((block) => block.first.order))
+  return (
+    drawnFirst(upperLeft) < drawnFirst(lowerLeft) &&
+    drawnFirst(lowerLeft) < drawnFirst(upperRight) &&
+    horizontalOverlap(upperLeft[0]!, lowerLeft[0]!) > 0
   )
 }
 

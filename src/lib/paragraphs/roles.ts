@@ -49,7 +49,13 @@ function isHeading({ lines, first, last, margins, size }: Block, style: TypeStyl
   const capitals = !/\p{Ll}/u.test(first.text)
   if (punctuated)
     return ownFont && lines.length === 1 && (last.text.endsWith('?') || (numbered && stopsShort))
-  return ownFont || capitals ? stopsShort || numbered : numbered && stopsShort && !startsListItem(first.text)
+  return ownFont || capitals
+    ? stopsShort || numbered
+    : numbered &&
+        lines.length === 1 &&
+        widthOf(first) < 0.8 * widthOf(margins) &&
+        /^\S+ \p{Lu}/u.test(first.text) &&
+        !startsListItem(first.text)
 }
 
 /** A few words in body type that end no sentence and lead into no formula. */

@@ -1,6 +1,6 @@
 import type { PDFPageProxy } from 'pdfjs-dist'
 import { plainCharacters } from './characters'
-import { intoFrame } from './frame'
+import { turned } from './frame'
 import type { Run } from './model'
 
 /** What pdf.js extracts from one page. */
@@ -40,7 +40,7 @@ export function runsByDirection({ content, viewport }: PageContent): Run[][] {
     if (!(size > 0) || !Number.isFinite(size + length + e + f)) continue
 
     const turns = Math.abs(dx) === along ? (dx > 0 ? 0 : 2) : dy > 0 ? 1 : 3
-    const [left, y] = intoFrame({ turns, mirrored: false }, va * e + vc * f + ve, vb * e + vd * f + vf)
+    const [left, y] = turned(turns, va * e + vc * f + ve, vb * e + vd * f + vf)
     const runs = directions[turns]!
     const run: Run = {
       text,

@@ -38,9 +38,9 @@ export function commonest(values: number[], tolerance: number): { value: number;
   return best
 }
 
-export function countOf<Item>(items: Item[], matches: (item: Item) => boolean): number {
+export function countOf<Item>(items: Item[], matches: (item: Item, index: number) => boolean): number {
   let count = 0
-  for (const item of items) if (matches(item)) count++
+  for (let index = 0; index < items.length; index++) if (matches(items[index]!, index)) count++
   return count
 }
 

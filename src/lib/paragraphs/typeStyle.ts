@@ -33,13 +33,8 @@ export function measureTypeStyle(own: Chain[], neighbouring: Chain[]): TypeStyle
   }
   const sample = pairs.length > 0 ? pairs.map(([above]) => above) : chains.map((chain) => chain[0]!)
   const bodySize = bodySizeOf(sample)
-  // Some files embed their fonts anew for each page, so only a font that this page uses will do.
-  const ownFonts = new Set(own.flatMap((chain) => chain.map((line) => line.font)))
-  const bodyFont = heaviest(
-    sample.filter((line) => sameSize(line.size, bodySize) && ownFonts.has(line.font)),
-    (line) => line.font,
-    widthOf,
-  )
+  const inBodySize = sample.filter((line) => sameSize(line.size, bodySize))
+  const bodyFont = bodyFontOf(inBodySize, new Set(own.flat()))
 
   const habits = new Map<number, { pitch: number; indents: boolean; justifies: boolean }>()
   const habitsOf = (size: number) => {
@@ -53,10 +48,7 @@ export function measureTypeStyle(own: Chain[], neighbouring: Chain[]): TypeStyle
     }
     return found
   }
-  const measure = commonest(
-    sample.filter((line) => sameSize(line.size, bodySize)).map(widthOf),
-    2 * bodySize,
-  ).value
+  const measure = commonest(inBodySize.map(widthOf), 2 * bodySize).value
   const typewritten = countOf(sample, (line) => line.monospace) > 0.8 * sample.length
   return {
     bodySize,
@@ -78,6 +70,14 @@ function bodySizeOf(lines: Line[]): number {
   const largerSize = heaviest(larger, sizeOf, widthOf)
   const count = countOf(larger, (line) => line.size === largerSize)
   return largerSize && count >= Math.max(20, 0.1 * lines.length) ? largerSize : commonSize
+}
+
+/** Some files embed their fonts anew for each page, so a page that is full of text speaks for itself. */
+function bodyFontOf(lines: Line[], own: Set<Line>): string | undefined {
+  const onPage = lines.filter((line) => own.has(line))
+  const fonts = new Set(onPage.map((line) => line.font))
+  const known = onPage.length >= 30 ? onPage : lines.filter((line) => fonts.has(line.font))
+  return heaviest(known.length > 0 ? known : lines, (line) => line.font, widthOf)
 }
 
 function usualPitch(pairs: [Line, Line][], size: number): number {

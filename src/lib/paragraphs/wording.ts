@@ -1,7 +1,7 @@
 /** What a line's characters say about its place in a sentence. */
 
 const SENTENCE_END =
-  /[.!?…。！？．؟۔।∎□■][)\]"'’”»」』）]*(?:\s?[⁰¹²³⁴-⁹][⁰¹²³⁴-⁹⁻,⁽⁾ ]*|\^\S+|\s?\[[\d,–\- ]+\])?$/u
+  /[.!?…。！？．؟۔।∎□■][)\]"'’”»」』）]*(?:\s?[⁰¹²³⁴-⁹][⁰¹²³⁴-⁹⁻,⁽⁾ ]*|\^(?:\S+|\{[^}]*\})|(?<=\p{Ll}{3}\.)\d[\d,–-]*|\s?\[[\d,–\- ]+\])?$/u
 const ABBREVIATION =
   /(?:^|[\s(])(?:e\.\s?g|i\.\s?e|cf|vs|viz|Figs?|Eqs?|Eqn|Refs?|Sect?|Tab|Dr|Prof|No|approx|ca|pp?)\.$/
 const LIST_MARKER =
@@ -16,7 +16,7 @@ export const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\u3000-
 
 /** Closing quotes and a citation or footnote mark may follow the full stop. */
 export function endsSentence(text: string): boolean {
-  const tail = text.slice(-30)
+  const tail = text.slice(-40)
   return SENTENCE_END.test(tail) && !ABBREVIATION.test(tail)
 }
 
@@ -27,9 +27,10 @@ export const endsInHyphen = (text: string) => /\p{L}[-\u2010\u00AD]$/u.test(text
 
 /** Names such as mRNA and p53 start sentences, so only a word wholly in lower case counts. */
 export const startsInLowerCase = (text: string) =>
-  /^[(“"‘]?(?!\p{sc=Greek}\P{sc=Greek})\p{Ll}+(?![\p{L}\d])/u.test(text) && !startsListItem(text)
+  /^[(“"‘]?(?!\p{sc=Greek}\P{sc=Greek})\p{Ll}+(?![\p{L}\d]|:\S)/u.test(text) && !startsListItem(text)
 
 export const startsListItem = (text: string) => LIST_MARKER.test(text)
+export const startsWithNoteMark = (text: string) => /^[\d⁰¹²³⁴-⁹*∗†‡§¶^]/.test(text)
 export const startsWithBullet = (text: string) => BULLET.test(text)
 export const startsWithSectionNumber = (text: string) => SECTION_NUMBER.test(text)
 
