@@ -13,7 +13,8 @@ export const incomingFiles: IncomingFiles = {
   },
   bringsFiles: () => false,
   broughtBy: async () => [],
-  onDrop(listener) {
+  onDrop(listener, surface) {
+    surface.on('filesDropped', ({ files }) => listener(asIncoming(files)))
     // Unless both events are claimed, the browser leaves the app to show the file itself.
     window.addEventListener('dragover', (event) => carriesFiles(event) && event.preventDefault())
     window.addEventListener('drop', (event) => {

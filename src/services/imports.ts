@@ -5,6 +5,7 @@ import { incomingFiles } from '@/platform/incomingFiles'
 import { importer } from './library'
 import { openReader } from './navigation'
 import { showError } from './toasts'
+import { textSurface } from './viewer'
 
 export const importFailures = createQuestions<{ name: string; message: string }, never>()
 
@@ -36,7 +37,7 @@ export function importFromLink(link: string) {
 
 void screensAreUp.promise
   .then(() => {
-    incomingFiles.onDrop(importAll)
+    incomingFiles.onDrop(importAll, textSurface)
     incomingFiles.removeLeftovers()
   })
   .catch(showError)

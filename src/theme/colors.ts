@@ -1,7 +1,7 @@
 const light = {
   accent: '#C4704B',
   /** For text and filled controls: the plain accent is too pale on white. */
-  accentStrong: '#A85A3A',
+  accentStrong: '#9C5233',
   onAccent: '#FFFFFF',
   accentTint: '#F5E6DE',
   onAccentTint: '#8F4A2E',

@@ -33,8 +33,8 @@ test.each([
   expect(ids(searchShelf(shelf, typed))).toBe(found)
 })
 
-test('a document is found by its own title, whatever that holds', () => {
-  fc.assert(
+test('a document is found by its own title, whatever that holds', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (title) => {
       expect(searchShelf([sampleDocument({ title })], title)).toHaveLength(1)
     }),

@@ -1,3 +1,5 @@
+import type { TextSurface } from '../viewer/textSurface'
+
 /** The app's own files. Paths are `folder/name`, relative to the app's folder, which iOS moves on updates. */
 export interface FileStore {
   /** The largest PDF that this platform can hold open. */
@@ -28,7 +30,8 @@ export interface IncomingFiles {
   /** Whether a link that opened the app stands for "Open with" or the share sheet. */
   bringsFiles(link: string): boolean
   broughtBy(link: string): Promise<IncomingFile[]>
-  onDrop(listener: (files: IncomingFile[]) => void): void
+  /** Reports files dropped on the window, of which the text surface is a separate part. */
+  onDrop(listener: (files: IncomingFile[]) => void, surface: Pick<TextSurface, 'on'>): void
   /** Removes the temporary copies of an import that the app's death cut short. */
   removeLeftovers(): void
 }
