@@ -33,7 +33,7 @@ describe('splitIntoParts', () => {
     for (const [passage] of parts) expect(passage!.text).toMatch(/^The .* holds\. $/)
   })
 
-  it('holds every character once, in order, in parts that are never too long', () => {
+  it('holds every character once, in order, in parts that are never too long', async () => {
     const length = fc.oneof(
       { weight: 12, arbitrary: fc.integer({ min: 0, max: 6_000 }) },
       { weight: 2, arbitrary: fc.integer({ min: 39_990, max: 40_010 }) },
@@ -44,7 +44,7 @@ describe('splitIntoParts', () => {
       fc.string({ unit: 'grapheme', minLength: 1 }),
     )
     const documents = fc.array(fc.tuple(length, sentence), { minLength: 1, maxLength: 40, size: 'max' })
-    fc.assert(
+    await fc.assert(
       fc.property(documents, (recipe) => {
         const paragraphs = recipe.map(([size, unit]) => prose(size, unit))
         const parts = splitIntoParts(paragraphs)
@@ -66,9 +66,9 @@ describe('splitIntoParts', () => {
     )
   })
 
-  it('uses the fewest parts, which differ by no more than two paragraphs', () => {
+  it('uses the fewest parts, which differ by no more than two paragraphs', async () => {
     const documents = fc.array(fc.integer({ min: 200, max: 2_000 }), { minLength: 301, maxLength: 900 })
-    fc.assert(
+    await fc.assert(
       fc.property(documents, (lengths) => {
         const sizes = sizesFor(lengths)
         expect(sizes).toHaveLength(fewestParts(lengths))
@@ -80,8 +80,8 @@ describe('splitIntoParts', () => {
 })
 
 describe('groupForCombining', () => {
-  it('keeps every item in order and always makes fewer groups, however long the items are', () => {
-    fc.assert(
+  it('keeps every item in order and always makes fewer groups, however long the items are', async () => {
+    await fc.assert(
       fc.property(fc.array(fc.integer({ min: 1, max: 70_000 }), { minLength: 2 }), (sizes) => {
         const groups = groupForCombining(sizes, (size) => size)
         expect(groups.flat()).toEqual(sizes)

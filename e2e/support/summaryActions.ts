@@ -1,0 +1,13 @@
+import { expect, type Page } from '@playwright/test'
+import { button } from './actions'
+
+export const summarySection = (page: Page, title: string) =>
+  page.getByRole('group', { name: title, exact: true })
+
+/** Call it in the Reader, on a document without a summary. */
+export async function startSummary(page: Page) {
+  await button(page, 'Summary').click()
+  await button(page, 'Generate').click()
+}
+
+export const expectSummary = (page: Page) => expect(button(page, 'Regenerate')).toBeVisible()
