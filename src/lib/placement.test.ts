@@ -65,6 +65,12 @@ describe('placePopover', () => {
     expect([bottomRight.side, bottomRight.room.x + bottomRight.room.width]).toEqual(['left', 598])
   })
 
+  it('leaves the next paragraph free to tap, even if the other column is a little tight', () => {
+    const portrait = { width: 820, height: 1124 }
+    expect(placePopover(portrait, [{ x: 110, y: 280, width: 295, height: 240 }]).side).toBe('right')
+    expect(placePopover(portrait, [{ x: 110, y: 480, width: 600, height: 120 }]).side).toBe('above')
+  })
+
   it('keeps clear of the part in the other column', () => {
     const tapped = { x: 100, y: 600, width: 470, height: 150 }
     const { side, room } = placePopover(TABLET, [tapped, { x: 610, y: 20, width: 470, height: 600 }])

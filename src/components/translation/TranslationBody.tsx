@@ -5,12 +5,15 @@ import type { Language } from '@/lib/languages'
 import { TextTooLongError } from '@/lib/translation/translateText'
 import type { Translation } from '@/lib/translation/translator'
 import { space } from '@/theme/metrics'
+import { typography } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import { ProviderErrorBanner } from '../settings/ProviderErrorBanner'
 import { Icon } from '../ui/Icon'
 import { Spinner } from '../ui/Spinner'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
+
+const CHARACTER_WIDTH_EM = 0.52
 
 /** The tag chooses the screen reader's voice, and among the shapes that Chinese and Japanese give a character. */
 const writtenIn = ({ tag, direction }: Language) =>
@@ -52,13 +55,26 @@ function Source({ text }: { text: string }) {
   )
 }
 
+/** Text of the source's length needs about this height. Keeping it ready stops the first lines from moving. */
+function expectedHeight(source: string, width: number) {
+  const { fontSize, lineHeight } = typography.reading
+  return Math.ceil((source.length * fontSize * CHARACTER_WIDTH_EM) / width) * lineHeight + 2 * space.md
+}
+
+interface Props {
+  translation: Translation
+  width: number
+  onRetry(): void
+}
+
 /** A failure comes first, so that nobody reads the part that arrived as the whole. */
-export function TranslationBody({ translation, onRetry }: { translation: Translation; onRetry(): void }) {
+export function TranslationBody({ translation, width, onRetry }: Props) {
   const { passage, language, text, status } = translation
+  const minHeight = status === 'running' ? expectedHeight(passage.text, width) : undefined
   return (
     <>
       <Source text={passage.text} />
-      <View aria-live="polite" aria-busy={status === 'running'} style={styles.answer}>
+      <View aria-live="polite" aria-busy={status === 'running'} style={[styles.answer, { minHeight }]}>
         {status === 'failed' && (
           <ProviderErrorBanner
             error={translation.error}

@@ -75,7 +75,7 @@ export function TranslationPopover({ frame, rects, translation }: Props) {
   return (
     <>
       <Popover label="Translation" placement={placement} header={header} onClose={pointing.dismiss}>
-        <TranslationBody translation={translation} onRetry={retry} />
+        <TranslationBody translation={translation} width={placement.room.width} onRetry={retry} />
       </Popover>
       <Sheet title="Translate into" visible={isChoosing} onClose={() => setIsChoosing(false)}>
         <LanguagePicker startsOpen onChosen={translateAgain} />
