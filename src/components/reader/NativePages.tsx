@@ -1,7 +1,8 @@
 import { memo, useEffect, useRef, useState } from 'react'
-import { StyleSheet, View, type LayoutRectangle } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Pdf, { type PdfRef } from 'react-native-pdf'
 import { useStore } from 'zustand'
+import type { Size } from '@/lib/placement'
 import type { NativeDocument } from '@/lib/reader/nativeSurface'
 import { nativeSurface } from '@/services/reader'
 import { useColors } from '@/theme/useColors'
@@ -14,30 +15,22 @@ const LARGEST_ZOOM = 5
  * was opened on, and iOS also returns to that page when the view is resized. So it has a fixed size and no
  * colour, and a new mode or size gets a new view, at the current page.
  */
-export function NativePages() {
+export function NativePages(size: Size) {
   const { desk } = useColors()
   const document = useStore(nativeSurface.state, (state) => state.document)
-  const [frame, setFrame] = useState<LayoutRectangle | null>(null)
-
+  if (!document) return null
   return (
-    <View
-      testID="native-pages"
-      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-      style={[StyleSheet.absoluteFill, document ? { backgroundColor: desk } : styles.empty]}
-    >
-      {document && frame && (
-        <FixedView
-          key={[document.uri, document.mode, frame.width, frame.height].join()}
-          {...document}
-          width={frame.width}
-          height={frame.height}
-        />
-      )}
+    <View style={[styles.frame, { backgroundColor: desk }]}>
+      <FixedView
+        key={[document.uri, document.mode, size.width, size.height].join()}
+        {...document}
+        {...size}
+      />
     </View>
   )
 }
 
-const FixedView = memo(function FixedView(props: NativeDocument & { width: number; height: number }) {
+const FixedView = memo(function FixedView(props: NativeDocument & Size) {
   const { uri, password, mode, width, height } = props
   const view = useRef<PdfRef>(null)
   const [link] = useState(nativeSurface.connect)
@@ -65,6 +58,6 @@ const FixedView = memo(function FixedView(props: NativeDocument & { width: numbe
 })
 
 const styles = StyleSheet.create({
-  empty: { pointerEvents: 'none' },
+  frame: { position: 'absolute', left: 0, bottom: 0 },
   clear: { backgroundColor: 'transparent' },
 })

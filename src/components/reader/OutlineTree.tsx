@@ -14,6 +14,7 @@ import { Touchable } from '../ui/Touchable'
 
 // Deeper entries line up with this depth, so that their titles keep some room.
 const DEEPEST_INDENT = 5
+const PAGE_WIDTH = 52
 
 interface Actions {
   onToggle(id: string): void
@@ -77,14 +78,13 @@ function Row({ row, isCurrent, hasGutter, onToggle, onChoose }: RowProps) {
           variant={depth === 0 ? 'button' : 'body'}
           color={isCurrent ? 'onAccentTint' : 'text'}
           numberOfLines={3}
-          style={styles.title}
         >
           {title}
         </Text>
-        <Text variant="caption" color={isCurrent ? 'onAccentTint' : 'muted'} style={styles.page}>
-          {position?.page}
-        </Text>
       </Touchable>
+      <Text variant="caption" color={isCurrent ? 'onAccentTint' : 'muted'} style={styles.page}>
+        {position?.page}
+      </Text>
     </View>
   )
 }
@@ -92,14 +92,20 @@ function Row({ row, isCurrent, hasGutter, onToggle, onChoose }: RowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   toggle: { alignItems: 'center', justifyContent: 'center' },
+  // The entry reaches under its page number, so that the whole row can be tapped.
   entry: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'center',
     paddingVertical: space.sm,
-    paddingRight: space.lg,
+    paddingRight: PAGE_WIDTH,
+    marginRight: -PAGE_WIDTH,
   },
-  title: { flex: 1 },
-  page: { fontVariant: ['tabular-nums'] },
+  page: {
+    minWidth: PAGE_WIDTH,
+    alignSelf: 'center',
+    paddingRight: space.lg,
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+    pointerEvents: 'none',
+  },
 })

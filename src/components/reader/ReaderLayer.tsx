@@ -9,7 +9,6 @@ import { useColors } from '@/theme/useColors'
 import { SummarySheet } from '../summary/SummarySheet'
 import { FirstUseSheet } from '../translation/FirstUseSheet'
 import { Bar } from './Bar'
-import { FindBar } from './FindBar'
 import { OutlinePanel } from './OutlinePanel'
 import { PageArea } from './PageArea'
 import { ReaderInput } from './ReaderInput'
@@ -36,13 +35,10 @@ export function ReaderLayer() {
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
         {reading && <ReaderInput visit={reading.visit} focused={focused} />}
         <Bar edge="top">{reading ? <TopTools key={id} {...reading} /> : focused && <BackButton />}</Bar>
-        <View role="main" style={styles.fill}>
-          {reading && <FindBar finder={reading.visit.finder} />}
-          <View style={styles.row}>
-            {reading && <OutlinePanel key={`outline ${id}`} visit={reading.visit} focused={focused} />}
-            <PageArea reading={reading} />
-            {reading && <SummaryPanel key={`summary ${id}`} {...reading} focused={focused} />}
-          </View>
+        <View role="main" style={styles.row}>
+          {reading && <OutlinePanel key={`outline ${id}`} visit={reading.visit} focused={focused} />}
+          <PageArea reading={reading} />
+          {reading && <SummaryPanel key={`summary ${id}`} {...reading} focused={focused} />}
         </View>
         {!wide && <Bar edge="bottom">{reading && <BottomTools {...reading} />}</Bar>}
       </SafeAreaView>
@@ -59,5 +55,5 @@ function SummaryPanel({ visit, document, focused }: Reading & { focused: boolean
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flex: 1, flexDirection: 'row' },
-  away: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
+  away: { opacity: 0, pointerEvents: 'none' },
 })
