@@ -1,14 +1,6 @@
 import { commandFor, isAppleBrowser, keyPressOf } from '../../src/lib/reader/keys'
-import type { KeyPress, ScrollStep } from '../../src/lib/viewer/textSurface'
+import { scrollStepSchema, type ScrollStep } from '../../src/lib/viewer/textSurface'
 import type { Emit } from './emit'
-
-function scrollStepOf({ key, shift }: KeyPress): ScrollStep | null {
-  if (key === ' ') return shift ? 'screenUp' : 'screenDown'
-  // With Shift, the arrows extend a selection.
-  if (shift) return null
-  if (key === 'ArrowUp') return 'lineUp'
-  return key === 'ArrowDown' ? 'lineDown' : null
-}
 
 /** Leaves scrolling to the browser, and hands the Reader's keys to the app. */
 export function listenForKeys(
@@ -18,13 +10,14 @@ export function listenForKeys(
 ) {
   function onKeyDown(event: KeyboardEvent) {
     const press = keyPressOf(event, isAppleBrowser(navigator.userAgent))
-    if (!press) return
-    const step = scrollStepOf(press)
+    const command = press && commandFor(press)
+    if (!command) return
+    const step = scrollStepSchema.safeParse(command).data
     if (step) {
       // Focus falls to the body when the page that had it is let go.
       if (document.activeElement === document.body) scroller.focus({ preventScroll: true })
       if (turnAtEdge(step)) event.preventDefault()
-    } else if (commandFor(press)) {
+    } else {
       event.preventDefault()
       emit('keyPressed', press)
     }
