@@ -5,7 +5,6 @@ body {
   height: 100%;
   margin: 0;
   overflow: hidden;
-  /* A swipe to the right turns the page, and must not also go back in the browser's history. */
   overscroll-behavior: none;
   background: var(--desk, transparent);
   -webkit-text-size-adjust: none;
@@ -22,8 +21,13 @@ body {
   overscroll-behavior: contain;
   scrollbar-color: #8b919c transparent;
   scrollbar-width: thin;
-  touch-action: pan-x pan-y;
+  /* With nothing to scroll sideways, a browser would take a swipe as a step back in its history. */
+  touch-action: pan-y;
   outline: none;
+}
+
+.scroller.wide {
+  touch-action: pan-x pan-y;
 }
 
 .scroller:focus-visible {

@@ -52,6 +52,7 @@ export function createStage({ scroller, content, sizes, signal, ...start }: Stag
     frame = measure()
     layout = layOut({ mode, view: frame, zoom, sizes, page, coveredBelow })
     zoom = layout.zoom
+    scroller.classList.toggle('wide', layout.content.width > frame.width)
     content.style.width = `${layout.content.width}px`
     content.style.height = `${layout.content.height}px`
   }

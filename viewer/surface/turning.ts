@@ -12,6 +12,7 @@ const LINE_HEIGHT = 60
 const SCREEN_SHARE = 0.9
 const SLIDE = { distance: 60, duration: 180, easing: 'ease-out' }
 
+const shifted = (axis: Axis, distance: number) => `translate${axis.toUpperCase()}(${distance}px)`
 const wantsStillness = () => matchMedia('(prefers-reduced-motion: reduce)').matches
 
 /** In paged mode, a swipe, wheel or key that can scroll the page no further turns it. */
@@ -32,7 +33,7 @@ export function createTurning(scroller: HTMLElement, stage: Stage, signal: Abort
     const corner = { x: -Number.MAX_SAFE_INTEGER, y: -Number.MAX_SAFE_INTEGER }
     stage.goTo({ page, offset: axis === 'x' ? corner : direction < 0 ? foot : undefined })
     if (wantsStillness()) return
-    const from = `translate${axis.toUpperCase()}(${direction * SLIDE.distance}px)`
+    const from = shifted(axis, direction * SLIDE.distance)
     scroller.animate({ transform: [from, 'none'], opacity: [0.4, 1] }, SLIDE)
   }
 
@@ -51,16 +52,24 @@ export function createTurning(scroller: HTMLElement, stage: Stage, signal: Abort
     },
     { passive: true, signal },
   )
-  scroller.addEventListener(
-    'touchend',
-    ({ changedTouches }) => {
-      if (!swipe || getSelection()?.isCollapsed === false) return
-      const { clientX, clientY } = changedTouches[0]!
-      const { axis, direction, distance } = movementOf(swipe.x - clientX, swipe.y - clientY)
-      if (distance >= SWIPE_DISTANCE && swipe.open[axis].includes(direction)) turn(axis, direction)
-    },
-    { passive: true, signal },
-  )
+
+  /** Null unless the finger is pulling the page past an edge that it lay against when the finger came down. */
+  function pullOf({ changedTouches }: TouchEvent) {
+    if (!swipe || getSelection()?.isCollapsed === false) return null
+    const { clientX, clientY } = changedTouches[0]!
+    const pull = movementOf(swipe.x - clientX, swipe.y - clientY)
+    return swipe.open[pull.axis].includes(pull.direction) ? pull : null
+  }
+
+  function onTouch(event: TouchEvent) {
+    const pull = pullOf(event)
+    const isHeld = pull && event.type === 'touchmove' && !wantsStillness()
+    scroller.style.transform = isHeld ? shifted(pull.axis, (-pull.direction * pull.distance) / 2) : ''
+    if (pull && event.type === 'touchend' && pull.distance >= SWIPE_DISTANCE) turn(pull.axis, pull.direction)
+  }
+  for (const type of ['touchmove', 'touchend', 'touchcancel'] as const) {
+    scroller.addEventListener(type, onTouch, { passive: true, signal })
+  }
 
   let wheel = { at: -Infinity, travelled: 0, isSpent: false }
   scroller.addEventListener(
