@@ -2,6 +2,7 @@
 export {
   AnnotationMode,
   getDocument,
+  normalizeUnicode,
   PasswordException,
   PasswordResponses,
   PDFDataRangeTransport,

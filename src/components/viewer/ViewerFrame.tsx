@@ -25,7 +25,7 @@ export function ViewerFrame() {
 
   useEffect(() => void readPage().then(setSource, viewerLink.crashed), [])
 
-  // Android also reports a load when the page's history changes.
+  // Android can report the same load twice.
   function connect() {
     receive.current ??= viewerLink.connect((message) => webView.current?.postMessage(toBridgeText(message)))
   }
