@@ -3,13 +3,13 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import { dirname, join, resolve } from 'node:path'
 import { buildSync, type BuildOptions } from 'esbuild'
+import { pdfWorkerSource } from '../viewer/pdfWorkerSource'
 
 const OUTPUT = 'build/viewer/viewer.html'
 const PDFJS = dirname(createRequire(resolve('package.json')).resolve('pdfjs-dist/package.json'))
 
-function bundle(entry: string, options: BuildOptions = {}) {
+function bundle(options: BuildOptions) {
   const { outputFiles } = buildSync({
-    entryPoints: [entry],
     bundle: true,
     minify: true,
     format: 'iife',
@@ -24,7 +24,7 @@ function bundle(entry: string, options: BuildOptions = {}) {
 
 /** Inside a script element, "<!--" changes where HTML looks for the element's end. */
 const inlineScript = (entry: string, options?: BuildOptions) =>
-  bundle(entry, options).replaceAll('<!--', '\\x3C!--')
+  bundle({ entryPoints: [entry], ...options }).replaceAll('<!--', '\\x3C!--')
 
 /** The browser neither runs nor decodes these. viewer/engine/embedded.ts does, when one is needed. */
 const embed = (name: string, content: string | Buffer) =>
@@ -60,9 +60,12 @@ const page = [
   '<meta name="viewport" content="width=device-width, initial-scale=1">',
   '<title>Document</title>',
   '<link rel="icon" href="data:,">',
-  `<style>${bundle('viewer/viewer.css', { loader: { '.svg': 'empty', '.gif': 'empty' } })}</style>`,
+  `<style>${bundle({ entryPoints: ['viewer/viewer.css'], loader: { '.svg': 'empty', '.gif': 'empty' } })}</style>`,
   '<body>',
-  embed('worker', bundle(join(PDFJS, 'legacy/build/pdf.worker.mjs'))),
+  embed(
+    'worker',
+    bundle({ stdin: { contents: pdfWorkerSource(join(PDFJS, 'legacy/build/pdf.worker.mjs')) } }),
+  ),
   ...embedFolder('cmaps', /\.bcmap$/),
   ...embedFolder('standard_fonts', /\.(pfb|ttf)$/),
   // The script interpreter is left out, so that a PDF's scripts cannot run.

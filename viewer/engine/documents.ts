@@ -31,15 +31,19 @@ export function createDocuments(host: Host) {
     return entry
   }
 
-  /** Keeps the document open until `work` ends. */
-  async function use<Result>(source: PdfSource, work: (document: OpenDocument) => Promise<Result>) {
+  /** Keeps the document open until `work` ends, and for `lingerMs` more. */
+  async function use<Result>(
+    source: PdfSource,
+    work: (document: OpenDocument) => Promise<Result>,
+    lingerMs = LINGER_MS,
+  ) {
     const entry = entryFor(source)
     entry.users++
     clearTimeout(entry.linger)
     try {
       return await work(await entry.opened)
     } finally {
-      if (--entry.users === 0 && entries.has(entry)) entry.linger = setTimeout(entry.close, LINGER_MS)
+      if (--entry.users === 0 && entries.has(entry)) entry.linger = setTimeout(entry.close, lingerMs)
     }
   }
 

@@ -94,9 +94,7 @@ export function openDocument(source: PdfSource, host: Host, pool: WorkerPool) {
     if (!listening.signal.aborted) pool.giveBack(worker)
     stopWatching()
   }
-  const released = new Promise((resolve) => life.signal.addEventListener('abort', resolve))
-    .then(release)
-    .catch(giveUp)
+  life.signal.addEventListener('abort', () => release().catch(giveUp))
 
   const opened = watch(task.promise).then((pdf): OpenDocument => ({
     pdf,
@@ -109,9 +107,6 @@ export function openDocument(source: PdfSource, host: Host, pool: WorkerPool) {
   return {
     opened,
     ended: life.signal,
-    close() {
-      life.abort(new PdfError('unreadable', 'The document was closed.'))
-      return released
-    },
+    close: () => life.abort(new PdfError('unreadable', 'The document was closed.')),
   }
 }

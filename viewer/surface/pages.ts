@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit'
+import { debounce, throttle } from 'es-toolkit'
 import { createNanoEvents } from 'nanoevents'
 import type { OpenDocument } from '../engine/openDocument'
 import { createPageSlot, MOST_CANVAS_PIXELS, type PageServices, type PageSlot } from './pageSlot'
@@ -9,6 +9,9 @@ const MOST_PAGES = 5
 const MOST_PIXELS = 30e6 - MOST_CANVAS_PIXELS
 /** A scroll, zoom or resize has ended when nothing has moved for this long. */
 const SETTLE_MS = 120
+
+/** Lets the pages in view reach the screen, and get their text, before a neighbour takes the thread. */
+const NEIGHBOUR_DELAY_MS = 80
 
 interface PagesParts {
   document: OpenDocument
@@ -47,6 +50,7 @@ export function createPages({ document: { pdf, watch }, stage, content, services
     return chosen
   }
 
+  const nextToDraw = () => wanted.map((page) => slots.get(page)!).find((slot) => !slot.isSharp())
   const isHeld = (slot: PageSlot) => slots.get(slot.number) === slot
 
   async function load(slot: PageSlot) {
@@ -80,12 +84,26 @@ export function createPages({ document: { pdf, watch }, stage, content, services
       if (!inView.includes(slot.number)) slot.focusOn(null)
       else if (!isScrolling) slot.focusOn(stage.view())
     }
-    const next = wanted.map((page) => slots.get(page)!).find((slot) => !slot.isSharp())
-    if (!next || !inView.includes(next.number)) events.emit('sharp')
-    const drawing = next?.draw()
+    const next = nextToDraw()
+    if (next && inView.includes(next.number)) return draw(next)
+    events.emit('sharp')
+    if (next) drawNeighbourSoon()
+  }
+
+  function draw(slot: PageSlot) {
+    const drawing = slot.draw()
     // A page that fails part way keeps what was drawn of it.
     if (drawing) watch(drawing).then(drawNext, drawNext)
   }
+
+  const drawNeighbourSoon = throttle(
+    () => {
+      const next = nextToDraw()
+      if (next && !isResizing) draw(next)
+    },
+    NEIGHBOUR_DELAY_MS,
+    { signal, edges: ['trailing'] },
+  )
 
   const settle = debounce(
     () => {

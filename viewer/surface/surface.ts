@@ -56,15 +56,19 @@ export function createSurface(documents: Documents, host: Host) {
     const started = Promise.withResolvers<Visit>()
     visit = started.promise
 
-    const stay = documents.use(scene.source, async (document) => {
+    async function stayIn(document: OpenDocument) {
       const pageSize = await sizeOfPage(document, scene.position.page)
       const signal = AbortSignal.any([left, document.ended])
-      if (signal.aborted) return
+      if (signal.aborted) return document.ended.throwIfAborted()
       const emitWhileHere: Emit = (name, event) => signal.aborted || emit(name, event)
       started.resolve(startVisit({ document, scene, pageSize, emit: emitWhileHere, signal }))
       await aborted(signal)
-      if (!left.aborted) emit('failed', { message: describeError(signal.reason) })
-    })
+      if (left.aborted) return
+      emit('failed', { message: describeError(signal.reason) })
+      throw signal.reason
+    }
+    // Closed at once afterwards, so that its thread is free for the next document.
+    const stay = documents.use(scene.source, stayIn, 0)
     const shown = started.promise.then(({ drawn }) => Promise.race([drawn, delay(SLOW_PAGE_MS)]))
     await Promise.race([shown, stay, aborted(left)])
   }
