@@ -75,7 +75,7 @@ function startsParagraph(
   // Where indents mark paragraphs, a little more room above a full line is only for a tall symbol.
   const leastGap = !short && style.indents(em) && !changesFont(above, line) ? 2 * LEAST_GAP : LEAST_GAP
   if (gap > leastGap && (finished || short || gap > 0.6 || changesFont(above, line))) return true
-  if (short) return finished || !isWrappedHeading(paragraph, line, margins)
+  if (short) return finished || !isWrappedHeading(paragraph, line, margins, style)
   if (finished ? opensHeading(above, line, below, margins) : endsHeading(paragraph, line)) return true
 
   const opening = paragraph[0]!
@@ -156,11 +156,15 @@ function isCentredPair(above: Line, line: Line, margins: Margins): boolean {
 }
 
 /** Headings are not justified or hyphenated, so their first line may stop short. */
-function isWrappedHeading(paragraph: Line[], line: Line, margins: Margins): boolean {
+function isWrappedHeading(paragraph: Line[], line: Line, margins: Margins, style: TypeStyle): boolean {
   const above = paragraph[paragraph.length - 1]!
   const ragged = { ...margins, right: margins.right - 2 * line.size, justified: false }
   return (
     above.font === line.font &&
+    (paragraph.length > 2 ||
+      line.font !== style.bodyFont ||
+      !sameSize(line.size, style.bodySize) ||
+      !/^\p{Lu}\P{Lu}/u.test(line.text)) &&
     !stopsShort(above, line, ragged) &&
     !startsListItem(line.text) &&
     !startsWithSectionNumber(line.text) &&

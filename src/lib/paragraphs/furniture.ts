@@ -7,7 +7,7 @@ import { captionLabel } from './wording'
 /** Running heads and feet take a few rows at most. */
 const MOST_ROWS = 5
 const MOST_IN_A_ROW = 8
-const PAGE_NUMBER = /^(?:page\s)?[-–—[(]?\s?(?:\d{1,5}|[ivx]{1,6})\s?[-–—\])]?(?:\s?(?:of|\/)\s?\d{1,5})?$/i
+const PAGE_NUMBER = /^(?:page\s)?[-–—[]?\s?(?:\d{1,5}|[ivx]{1,6})\s?[-–—\]]?(?:\s?(?:of|\/)\s?\d{1,5})?$/i
 /** The share of the page, from each edge, in which sideways text is a stamp. */
 const MARGIN = 0.1
 

@@ -36,11 +36,17 @@ export function isGutter(before: Fragment, after: Fragment, near: SpanGrid<Fragm
   return edges.some((edge) => countOf(edges, (other) => Math.abs(other - edge) < 0.12 * em) >= fewest)
 }
 
-/** Whether the line just above or below has text over the blank between two fragments. */
+/** Whether a line close above or below has text over the blank between two fragments. */
 export function isBridged(before: Fragment, after: Fragment, near: SpanGrid<Fragment>): boolean {
   const { baseline, size } = after
+  const reach = (after.left - before.right < 1.3 * size ? 4 : 2.4) * size
   return (
-    near(before.right + 0.3 * size, after.left - 0.3 * size, baseline - 2.4 * size, baseline + 2.4 * size)
-      .length > 0
+    near(before.right + 0.3 * size, after.left - 0.3 * size, baseline - reach, baseline + reach).length > 0
   )
+}
+
+/** Whether several lines above or below start where the fragment does. */
+export function startsColumn({ left, baseline, size }: Fragment, near: SpanGrid<Fragment>): boolean {
+  const around = near(left, left + size, baseline - REACH_EMS * size, baseline + REACH_EMS * size)
+  return countOf(around, (other) => Math.abs(other.left - left) < 0.02 * size) >= 4
 }

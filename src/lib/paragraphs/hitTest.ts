@@ -20,7 +20,15 @@ export function blockAt(
     const lines = linesOf(block)
     lines.forEach((line, at) => {
       const distance = distanceTo(line, x, y)
-      if (distance < least && (distance <= reach || distanceTo(strip(line, lines[at - 1]), x, y) <= reach)) {
+      if (
+        distance < least &&
+        (distance <= reach ||
+          distanceTo(
+            strip(line, block.role === 'label' || block.role === 'equation' ? undefined : lines[at - 1]),
+            x,
+            y,
+          ) <= reach)
+      ) {
         nearest = index
         least = distance
       }
@@ -31,7 +39,7 @@ export function blockAt(
 
 /** A line with the blank above it and the rest of a short last line, but not a picture that the text flows around. */
 function strip(line: Line, above: Line | undefined): Box {
-  if (!above) return line
+  if (!above || line.top < above.top || line.top - above.bottom > 3 * line.size) return line
   return {
     left: Math.min(line.left, above.left),
     right: Math.max(line.right, above.right),

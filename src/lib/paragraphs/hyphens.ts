@@ -25,7 +25,7 @@ const isCapitalised = (word: string) => /^\p{Lu}/u.test(word)
  * Whether the hyphen between the end of one line and the start of the next belongs to the word.
  * The document's own spelling decides first, then capitals, then the dictionary.
  */
-export function keepsHyphen(lineEnd: string, nextLine: string, pages: PageSpelling[]): boolean {
+export function keepsHyphen(lineEnd: string, nextLine: string, spelling: () => PageSpelling[]): boolean {
   const headAsSet = lastWord(lineEnd)
   const tailAsSet = firstWord(nextLine)
   // No typesetter leaves a single letter, or breaks next to a digit.
@@ -33,6 +33,9 @@ export function keepsHyphen(lineEnd: string, nextLine: string, pages: PageSpelli
   const head = headAsSet.toLowerCase()
   const tail = tailAsSet.toLowerCase()
 
+  if (isEnglishWord(head + tailAsSet) && !isEnglishWord(tail)) return false
+
+  const pages = spelling()
   const stem = tail.length > 5 ? tail.replace(/(?:e?s|ed|ing)$/, '') : tail
   const hyphenated = countSpelling(pages, `${head}-${stem}`)
   const closed = countSpelling(pages, head + stem)
@@ -65,6 +68,9 @@ const standsAlone = (word: string, pages: PageSpelling[]) =>
     (before, after) => before !== '-\n' && after !== '-\n' && !startsWithLetter(after),
   ) > 0
 
+const standsWithinLine = (word: string, pages: PageSpelling[]) =>
+  countSpelling(pages, word, (before, after) => before.endsWith(' ') && /^[ ,.]/.test(after)) > 0
+
 const startsCompounds = (word: string, pages: PageSpelling[]) =>
   countSpelling(pages, `${word}-`, (_before, after) => startsWithLetter(after)) > 1
 
@@ -94,8 +100,7 @@ export function lostItsHyphen(
   const known = isEnglishWord(head + tail)
   if (known && leavesRoom) return true
   if (!known && !leavesRoom) return false
-  // Each half is on the page once, here.
-  const isWord = (word: string) =>
-    isEnglishWord(word) || countSpelling(spelling(), word, (_before, after) => !startsWithLetter(after)) > 1
+
+  const isWord = (word: string) => isEnglishWord(word) || standsWithinLine(word, spelling())
   return !isWord(head) || !isWord(tail)
 }

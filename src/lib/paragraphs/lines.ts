@@ -1,5 +1,5 @@
 import { chainRuns, comparableSizes, WIDEST_SPACE } from './fragments'
-import { isBridged, isGutter } from './gutters'
+import { isBridged, isGutter, startsColumn } from './gutters'
 import { spellLine } from './lineText'
 import { type Fragment, type Line, type Run, widthOf } from './model'
 import { createSpanGrid, type SpanGrid } from './spanGrid'
@@ -7,7 +7,7 @@ import { heaviest } from './statistics'
 import { isMarker, isWordy } from './wording'
 
 /** The widest spaces of a justified line, in ems, when its parts are and are not drawn in turn. */
-const WIDEST_STRETCH = 6
+const WIDEST_STRETCH = 8
 const WIDEST_STRETCH_OUT_OF_TURN = 1.5
 const NARROWEST_COLUMN = 10
 /** Parts count as drawn in turn if no more than an accent or a script comes between them. */
@@ -72,32 +72,29 @@ function sameLine(end: Fragment, next: Fragment, atStart: boolean, near: SpanGri
   const em = Math.max(end.size, next.size)
   const gap = (next.left - end.right) / em
   const apart = Math.abs(next.runs[0]!.order - end.runs[end.runs.length - 1]!.order)
-  if (gap <= (apart <= FEW_RUNS ? WIDEST_SPACE : 0.25)) return true
-  const level = Math.abs(next.baseline - end.baseline) < 0.15 * em
-  const alike = Math.abs(next.size - end.size) < 0.15 * em
-  if (atStart && gap < 3.5 && end.runs.length <= 3 && isMarker(end.runs.map((run) => run.text).join(''))) {
-    if (apart === 1 || (level && alike && gap < 1.6 && !end.runs[0]!.text.startsWith('('))) return true
-  }
-  if (apart > FEW_RUNS) {
-    if (!level || !alike || gap > WIDEST_STRETCH_OUT_OF_TURN) return false
-    if (gap > WIDEST_SPACE && Math.max(widthOf(next), widthOf(end)) > 1.5 * NARROWEST_COLUMN * em)
-      return false
-  }
+  const inTurn = apart <= FEW_RUNS
+  const bothLong = Math.min(widthOf(end), widthOf(next)) > NARROWEST_COLUMN * em
+  // An overfull line may run right into the next column.
+  if (gap <= (inTurn ? WIDEST_SPACE : 0.25)) return inTurn || !bothLong || !startsColumn(next, near)
+
+  const alike =
+    Math.abs(next.baseline - end.baseline) < 0.15 * em && Math.abs(next.size - end.size) < 0.15 * em
+  const marker = atStart && gap < 3.5 && end.runs.length <= 3 ? end.runs.map((run) => run.text).join('') : ''
+  if (isMarker(marker) && (apart === 1 || (alike && gap < 1.6 && !marker.startsWith('(')))) return true
+  if (!inTurn && (!alike || gap > WIDEST_STRETCH_OUT_OF_TURN)) return false
   // With only a line or two in each column, no run of lines shows the gutter.
-  if (
-    gap > 0.9 &&
-    Math.min(widthOf(end), widthOf(next)) > NARROWEST_COLUMN * em &&
-    !isBridged(end, next, near)
-  )
-    return false
+  const mayBeGutter = inTurn ? bothLong && gap > 0.9 : gap > WIDEST_SPACE
+  if (mayBeGutter && !isBridged(end, next, near)) return false
+  if (!inTurn && widthOf(next) > NARROWEST_COLUMN * em && startsColumn(next, near)) return false
   return !isGutter(end, next, near)
 }
 
 function lineOf(runs: Run[]): Line {
   const size = sizeOf(runs)
   const main = runs.length === 1 ? runs : runs.filter((run) => Math.abs(run.size - size) < 0.1 * size)
-  const widest = main.reduce((best, run) => (widthOf(run) > widthOf(best) ? run : best))
-  const { baseline } = widest
+  // In a formula the relation stands on the baseline, however wide the denominator.
+  const weight = (run: Run) => widthOf(run) + (run.text.includes('=') ? 10 * size : 0)
+  const { baseline } = main.reduce((best, run) => (weight(run) > weight(best) ? run : best))
   const fonts: string[] = []
   let left = Infinity
   let right = runs[0]!.right

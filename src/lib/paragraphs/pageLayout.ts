@@ -9,7 +9,7 @@ import { inReadingOrder } from './readingOrder'
 import { blockOf } from './block'
 import { gatherRows, markTextCells } from './tables'
 import { isPlainHeading, roleOf, type Surroundings } from './roles'
-import { createSpanGrid } from './spanGrid'
+import { createSpanGrid, type SpanGrid } from './spanGrid'
 import { columnsOf, findStacks, marginsOfParagraph } from './stacks'
 
 import { measureTypeStyle, type TypeStyle } from './typeStyle'
@@ -61,7 +61,7 @@ function findBlocks(
   const kept = (line: Line) => !furniture.has(line)
   const lines = layer.lines.filter(kept)
   const chains = layer.chains.map((chain) => chain.filter(kept)).filter((chain) => chain.length > 0)
-  const near = createSpanGrid(lines)
+  let near: SpanGrid<Line> | undefined
   const surroundings: Surroundings = {
     style,
 
@@ -69,6 +69,7 @@ function findBlocks(
       const { baseline, size } = line
       const from = Math.max(left + size, line.left - 30 * size)
       const to = Math.min(right - size, line.right + 30 * size)
+      near ??= createSpanGrid(lines)
       return near(from, to, baseline - 0.4 * size, baseline + 0.4 * size).some((other) => other !== line)
     },
   }

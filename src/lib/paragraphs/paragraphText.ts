@@ -27,14 +27,14 @@ function withLineEnd(line: Line, margins: Margins, next: string, spelling: () =>
   if (/\S[-\u2010]$/.test(end)) {
     const stem = text.slice(0, -1)
     if (isSuspended(stem, next)) return `${stem}- `
-    return keepsHyphen(stem, next, spelling()) ? `${stem}-` : stem
+    return keepsHyphen(stem, next, spelling) ? `${stem}-` : stem
   }
   const room = (margins.right - line.right) / line.size
   const joined =
     /\S[–—/]$/.test(end) ||
     UNSPACED_SCRIPT.test(end.slice(-1) + next[0]) ||
     endsInsideAddress(text, next) ||
-    (room > 0.15 && lostItsHyphen(text, next, margins.justified && room < 0.5, spelling))
+    lostItsHyphen(text, next, margins.justified && room > 0.15 && room < 0.5, spelling)
   return joined ? text : `${text} `
 }
 

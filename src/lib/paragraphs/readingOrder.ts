@@ -1,5 +1,5 @@
 import { isText } from './block'
-import { type Block, type Box, boxAround, horizontalOverlap } from './model'
+import { type Block, boxAround, horizontalOverlap, verticalOverlap } from './model'
 import { splitWhere } from './statistics'
 
 /** Real layouts nest a few levels deep; the cap keeps a page of scattered marks linear. */
@@ -40,41 +40,73 @@ function cover(intervals: Interval[]): Interval[] {
   return merged
 }
 
-/** Text claims the width of its column, so that a short line leaves no false gutter beside it. */
-const extentOf = (block: Block): Interval =>
-  isText(block)
-    ? [block.left, Math.max(block.right, block.margins.right - block.size)]
-    : [block.left, block.right]
+/** Text claims the width of its column and no more, so a short line leaves no false gutter and an overfull one closes none. */
+function extentOf(block: Block): Interval {
+  const { left, right, margins, size } = block
+  if (!isText(block)) return [left, right]
+  return [left, margins.justified ? margins.right : Math.max(right, margins.right - size)]
+}
 
-/** Joins consecutive bands that share a gutter: their columns only happen to have a gap at the same height. */
+const hasGutters = (covered: Interval[]) => covered.length > 1 && covered.length <= MOST_GUTTERS
+
+const amountOfText = (band: Block[]) =>
+  band.reduce((sum, block) => sum + (isText(block) ? block.lines.length : 0), 0)
+
+/**
+ * Joins consecutive bands that share a gutter: their columns only happen to have a gap at the same height.
+ * Regions grow outwards from the bands with the most text, whose gutters are the real ones.
+ */
 function regionsOf(bands: Block[][]): Block[][] {
-  const regions: Block[][] = []
-  let covered: Interval[] = []
-  for (const band of bands) {
-    const own = cover(band.map(extentOf))
-    const together = cover([...covered, ...own])
-    const region = regions[regions.length - 1]
-    const sharesGutter = together.length > 1 && together.length <= MOST_GUTTERS
-    if (region && sharesGutter && !startsAfresh(region, band, together)) {
-      for (const block of band) region.push(block)
+  const covers = bands.map((band) => cover(band.map(extentOf)))
+  const weights = bands.map(
+    (band, index) =>
+      amountOfText(band) + (hasGutters(covers[index]!) ? 1000 * Math.sign(amountOfText(band)) : 0),
+  )
+  const regionOf = bands.map((_band, index) => index)
+  const taken = new Set<number>()
+  for (const seed of [...regionOf].sort((a, b) => weights[b]! - weights[a]!)) {
+    if (taken.has(seed)) continue
+    let covered = covers[seed]!
+    const takes = (index: number, lower: number) => {
+      if (!bands[index] || taken.has(index)) return false
+      const together = cover([...covered, ...covers[index]!])
+      if (
+        !hasGutters(together) ||
+        startsAfresh(bands.slice(Math.max(0, lower - 3), lower).flat(), bands[lower]!, together)
+      )
+        return false
       covered = together
-    } else {
-      regions.push([...band])
-      covered = own
+      regionOf[index] = seed
+      taken.add(index).add(seed)
+      return true
+    }
+    let [first, last] = [seed, seed]
+    for (let grew = true; grew;) {
+      if (takes(last + 1, last + 1)) last++
+      else if (takes(first - 1, first)) first--
+      else grew = false
     }
   }
-  return regions
+  return splitWhere(bands, (_band, _region, index) => regionOf[index] !== regionOf[index - 1]).map((region) =>
+    region.flat(),
+  )
 }
 
 /** Columns start again under a wide blank if the file, too, finishes the right one before going on at the left. */
-function startsAfresh(region: Block[], band: Block[], covered: Interval[]): boolean {
-  const recent = region.slice(-MOST_GUTTERS)
-  const inLeftColumn = (box: Box) => box.right <= covered[0]![1]
-  const upperRight = recent.filter((block) => !inLeftColumn(block) && isRunningText(block)).pop()
-  const upperLeft = recent.filter((block) => inLeftColumn(block) && isRunningText(block)).pop()
+function startsAfresh(above: Block[], band: Block[], covered: Interval[]): boolean {
+  const inLeftColumn = (block: Block) => block.left < covered[0]![1]
+  const text = above.filter(isRunningText)
+  const upperLeft = text.filter(inLeftColumn).pop()
+  const upperRight = text.filter((block) => !inLeftColumn(block)).pop()
   const lowerLeft = band.find(inLeftColumn)
-  if (!upperRight || !upperLeft || !lowerLeft) return false
-  const blank = band[0]!.top - boxAround(recent).bottom
+  if (
+    !upperLeft ||
+    !upperRight ||
+    !lowerLeft ||
+    verticalOverlap(upperLeft, upperRight) < 1.5 * upperLeft.size
+  )
+    return false
+  const blank = band[0]!.top - boxAround(above).bottom
   return (
     blank > 1.5 * upperRight.size &&
     upperLeft.last.order < upperRight.first.order &&
@@ -127,7 +159,7 @@ function splitAtGutters(blocks: Block[]): Block[][] {
   const sorted = [...blocks].sort((a, b) => a.left - b.left)
   let right = -Infinity
   return splitWhere(sorted, (block, _column, index) => {
-    right = Math.max(right, sorted[index - 1]!.right)
+    right = Math.max(right, extentOf(sorted[index - 1]!)[1])
     return block.left >= right + NARROWEST_GUTTER
   })
 }

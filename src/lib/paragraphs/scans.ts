@@ -43,7 +43,12 @@ export function slopeOf(runs: Run[]): number {
   let level = 0
   for (let index = 1; index < runs.length; index++) {
     const [before, run] = [runs[index - 1]!, runs[index]!]
-    if (run.size !== before.size || run.left - before.left < 2 * run.size) continue
+    if (
+      run.size !== before.size ||
+      run.left - before.left < 2 * run.size ||
+      run.left - before.right > 0.95 * run.size
+    )
+      continue
     const slope = (run.baseline - before.baseline) / (run.left - before.left)
     if (slope === 0) level++
     else if (Math.abs(slope) < 0.1) slopes.push(slope)

@@ -17,14 +17,21 @@ export function chainLines(lines: Line[]): Chain[] {
   const neighbour = (line: Line, direction: 1 | -1) => {
     const from = line.baseline + direction * 0.7 * line.size
     const to = line.baseline + direction * LOOSEST_PITCH_EMS * line.size
-    const found = near(line.left, line.right, Math.min(from, to), Math.max(from, to)).filter(
-      (other) =>
-        other.size < 2.2 * line.size && (other.size > 0.88 * line.size || widthOf(other) > 4 * line.size),
-    )
-    let nearest = found[0]
-    for (const other of found) if ((other.baseline - nearest!.baseline) * direction < 0) nearest = other
-    const tied = (other: Line) => Math.abs(other.baseline - nearest!.baseline) < 0.5 * line.size
-    return countOf(found, tied) === 1 ? nearest : undefined
+    let nearest: Line | undefined
+    let [least, second] = [Infinity, Infinity]
+    for (const other of near(line.left, line.right, Math.min(from, to), Math.max(from, to))) {
+      // Neither a watermark nor a stray script comes between two lines.
+      if (other.size > 2.2 * line.size || (other.size < 0.88 * line.size && widthOf(other) < 4 * line.size))
+        continue
+      if (horizontalOverlap(line, other) < 0.2 * Math.min(widthOf(line), widthOf(other))) continue
+      const distance = (other.baseline - line.baseline) * direction
+      second = Math.min(second, Math.max(least, distance))
+      if (distance < least) {
+        least = distance
+        nearest = other
+      }
+    }
+    return second - least >= 0.5 * line.size ? nearest : undefined
   }
 
   const chainEndingAt = new Map<Line, Chain>()
@@ -122,7 +129,8 @@ function marginsOf(lines: Line[], style: TypeStyle): Margins {
   const flush = commonest(rights, (style.justifies(em) ? 0.3 : 0.02) * em)
   const beyond = countOf(rights, (right) => right > flush.value + 0.5 * em)
   const justified =
-    flush.count >= Math.max(style.justifies(em) ? 2 : 3, 0.45 * lines.length) && beyond <= 0.12 * lines.length
+    flush.count >= Math.max(style.justifies(em) ? 2 : 3, 0.45 * lines.length) &&
+    beyond <= (flush.count >= 3 ? 1 : 0) + 0.1 * lines.length
   // One line that sticks out on the left is a stray, or the first of a hanging entry.
   const stray = lines.length > 5 && lefts[1]! - lefts[0]! > 0.3 * em && lefts[0] !== lines[0]!.left
   return { left: lefts[stray ? 1 : 0]!, right: justified ? flush.value : rights[0]!, justified }

@@ -25,7 +25,14 @@ export function isEnglishWord(word: string): boolean {
   return english.has(word)
 }
 
-export const lastWord = (text: string) => /[\p{L}\p{M}]*$/u.exec(text.slice(-30))![0]
+const LETTER = /[\p{L}\p{M}]/u
+
+export function lastWord(text: string): string {
+  let start = text.length
+  while (start > 0 && LETTER.test(text[start - 1]!)) start--
+  return text.slice(start)
+}
+
 export const firstWord = (text: string) => /^[\p{L}\p{M}]*/u.exec(text)![0]
 
 export function readSpelling(lines: Line[]): PageSpelling {
@@ -45,7 +52,6 @@ export function readSpelling(lines: Line[]): PageSpelling {
   }
 }
 
-const LETTER = /[\p{L}\p{M}]/u
 /** A few sightings settle a spelling. */
 const ENOUGH = 4
 

@@ -16,6 +16,7 @@ export const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\u3000-
 
 /** Closing quotes and a citation or footnote mark may follow the full stop. */
 export function endsSentence(text: string): boolean {
+  if (/[a-z,-]/.test(text[text.length - 1]!) && !text.includes('^')) return false
   const tail = text.slice(-40)
   return SENTENCE_END.test(tail) && !ABBREVIATION.test(tail)
 }
