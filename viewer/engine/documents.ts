@@ -32,7 +32,7 @@ export function createDocuments(host: Host) {
   }
 
   /** Keeps the document open until `work` ends, and for `lingerMs` more. */
-  async function use<Result>(
+  async function withOpen<Result>(
     source: PdfSource,
     work: (document: OpenDocument) => Promise<Result>,
     lingerMs = LINGER_MS,
@@ -47,10 +47,16 @@ export function createDocuments(host: Host) {
     }
   }
 
+  /** Opens the document once more, on another thread, for `work` alone. */
+  function withCopy(source: PdfSource, work: (document: OpenDocument) => Promise<void>) {
+    const { opened, close } = openDocument(source, host, pool)
+    return opened.then(work).finally(close)
+  }
+
   function forget(path: string) {
     for (const entry of entries) if (entry.source.path === path) entry.close()
   }
 
-  return { use, forget }
+  return { withOpen, withCopy, forget }
 }
 export type Documents = ReturnType<typeof createDocuments>

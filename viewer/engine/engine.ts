@@ -65,7 +65,7 @@ export function createEngine(documents: Documents, host: Host) {
   const answer =
     <Result>(work: (pdf: PDFDocumentProxy) => Promise<Result>) =>
     (source: PdfSource) =>
-      documents.use(source, ({ pdf, watch }) => watch(work(pdf)))
+      documents.withOpen(source, ({ pdf, watch }) => watch(work(pdf)))
 
   return {
     inspect: answer(factsOf),
@@ -80,7 +80,7 @@ export function createEngine(documents: Documents, host: Host) {
         PROGRESS_MS,
       )
       try {
-        return await documents.use(source, ({ paragraphs, watch, ended }) =>
+        return await documents.withOpen(source, ({ paragraphs, watch, ended }) =>
           watch(
             paragraphs.readDocument({
               signal: AbortSignal.any([cancellation.signal, ended]),

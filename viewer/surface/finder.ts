@@ -17,7 +17,7 @@ interface FinderParts {
 }
 
 export class Finder extends PDFFindController {
-  private query = ''
+  private query: string | undefined
   private readonly report = throttle(() => this.tellCount(), REPORT_MS, { edges: ['trailing'] })
 
   constructor(private readonly parts: FinderParts) {
@@ -27,13 +27,10 @@ export class Finder extends PDFFindController {
     parts.eventBus.on('updatefindcontrolstate', this.report)
   }
 
+  /** The first call starts reading the text, so an empty query gets it ready while the reader types. */
   search(query: string, step?: 'next' | 'previous') {
     const isNew = query !== this.query
     this.query = query
-    if (!query.trim()) {
-      this.parts.eventBus.dispatch('findbarclose', {})
-      return this.tellCount()
-    }
     if (!isNew && !step) return this.tellCount()
     const type = isNew ? '' : 'again'
     this.parts.eventBus.dispatch('find', {
@@ -51,7 +48,7 @@ export class Finder extends PDFFindController {
   }
 
   private tellCount() {
-    if (!this.query.trim()) return this.parts.emit('found', { current: 0, total: 0, searching: false })
+    if (!this.query) return this.parts.emit('found', { current: 0, total: 0, searching: false })
     // The matches are still those of the last query.
     if (this._dirtyMatch) return this.parts.emit('found', { current: 0, total: 0, searching: true })
     const count = (pages: (unknown[] | undefined)[]) => sumBy(pages, (matches) => matches?.length ?? 0)

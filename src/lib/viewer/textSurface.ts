@@ -72,7 +72,7 @@ export interface TextSurface {
   setTranslateMode(on: boolean): void
   /** An empty list clears the highlight. `reveal` scrolls it into view, above `coveredBelow` points of sheet. */
   highlight(rects: PageRect[], options?: { reveal: boolean; coveredBelow?: number }): void
-  /** An empty query ends the search. `step` moves on from the current match. */
+  /** An empty query ends the search, or prepares for the first. `step` moves on from the current match. */
   find(query: string, step?: 'next' | 'previous'): void
   on<Name extends keyof TextSurfaceEvents>(
     name: Name,
