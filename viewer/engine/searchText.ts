@@ -21,11 +21,19 @@ const helpersFor = (pageCount: number) =>
  * Stands in for the document where pdf.js's search reads it, which is once, a page at a time and in order.
  * The first request sets several threads reading ahead.
  */
-export function textForSearch(pdf: PDFDocumentProxy, source: PdfSource, documents: Documents, signal: AbortSignal) {
+export function textForSearch(
+  pdf: PDFDocumentProxy,
+  source: PdfSource,
+  documents: Documents,
+  signal: AbortSignal,
+) {
   const ahead = new Map<number, Promise<PageText>>()
   let unread = 1
 
-  async function readAhead(copy: PDFDocumentProxy, watch: <Result>(work: Promise<Result>) => Promise<Result>) {
+  async function readAhead(
+    copy: PDFDocumentProxy,
+    watch: <Result>(work: Promise<Result>) => Promise<Result>,
+  ) {
     while (unread <= pdf.numPages && !signal.aborted) {
       const page = unread++
       const text = watch(textOf(copy, page))
