@@ -35,7 +35,7 @@ function OpenFindBar({ finder }: { finder: Finder }) {
         ref={field}
         label="Find in document"
         caption={null}
-        placeholder="Find in document"
+        placeholder="Find"
         value={query}
         enterKeyHint="search"
         selectTextOnFocus
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   field: { flex: 1, maxWidth: 360 },
-  count: { minWidth: 80, paddingHorizontal: space.xs, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  count: { minWidth: 56, paddingHorizontal: space.sm, textAlign: 'center', fontVariant: ['tabular-nums'] },
 })

@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { useMemo, useState } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
@@ -27,9 +27,10 @@ interface Props extends Actions {
   place: Place
 }
 
-export function OutlineTree({ entries, closed, place, ...actions }: Props) {
+export function OutlineTree({ entries, closed, place, onToggle, onChoose }: Props) {
   const rows = useMemo(() => outlineRows(entries, closed), [entries, closed])
-  const currentId = useStore(place.state, ({ position }) => currentRowId(rows, position))
+  const [chosenId, setChosenId] = useState<string>()
+  const currentId = useStore(place.state, ({ position }) => currentRowId(rows, position, chosenId))
   const hasBranches = entries.some(({ children }) => children.length > 0)
   return (
     <FlatList
@@ -38,7 +39,16 @@ export function OutlineTree({ entries, closed, place, ...actions }: Props) {
       initialNumToRender={30}
       contentContainerStyle={{ paddingTop: space.xs, paddingBottom: useSafeAreaInsets().bottom + space.sm }}
       renderItem={({ item }) => (
-        <Row row={item} isCurrent={item.id === currentId} hasGutter={hasBranches} {...actions} />
+        <Row
+          row={item}
+          isCurrent={item.id === currentId}
+          hasGutter={hasBranches}
+          onToggle={onToggle}
+          onChoose={(position) => {
+            setChosenId(item.id)
+            onChoose(position)
+          }}
+        />
       )}
     />
   )

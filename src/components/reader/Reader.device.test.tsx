@@ -35,7 +35,7 @@ jest.mock('../viewer/ViewerHost', () => ({ ViewerHost: () => null }))
 jest.mock('@/services/viewer', () => {
   const entry = (title, page, children = []) => ({ title, position: { page }, children })
   return {
-    textSurface: require('@/lib/reader/fakeTextSurface.test-support').fakeTextSurface(),
+    textSurface: jest.requireActual('@/lib/reader/fakeTextSurface.test-support').fakeTextSurface(),
     pdfEngine: { outline: async () => [entry('3 Methods', 20, [entry('3.1 Data', 21)])], forget() {} },
   }
 })

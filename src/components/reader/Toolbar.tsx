@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useIsWide } from '@/hooks/useIsWide'
 import type { Reading } from '@/hooks/useReading'
@@ -13,6 +13,9 @@ import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
 import { BAR_TEXT_GROWTH, ToolButton } from '../ui/ToolButton'
 import { PageField } from './PageField'
+
+// Below this width a second label would squeeze the title out.
+const ROOMY_FROM = 800
 
 type FillableIcon = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName]
 
@@ -41,6 +44,7 @@ export const BackButton = () => <IconButton label="Back" icon="chevron-back" onP
 /** On a narrow screen the tools move to the bottom, and the page field stays up, clear of the keyboard. */
 export function TopTools({ visit, document }: Reading) {
   const wide = useIsWide()
+  const { width } = useWindowDimensions()
   const tools = useTools({ visit, document })
   const translating = tools.translate.on
   const subtitle = translating ? 'Tap a paragraph to translate it' : shortAuthors(document.authors)
@@ -66,7 +70,11 @@ export function TopTools({ visit, document }: Reading) {
           <IconButton {...tools.paged} />
           <IconButton {...tools.find} />
           <IconButton {...tools.bookmark} />
-          <ToolButton {...tools.summary} words="beside" />
+          {width >= ROOMY_FROM ? (
+            <ToolButton {...tools.summary} words="beside" />
+          ) : (
+            <IconButton {...tools.summary} />
+          )}
           <ToolButton {...tools.translate} words="beside" />
         </>
       )}

@@ -45,5 +45,5 @@ export function ToolButton({ label, icon, on, words, onPress }: Props) {
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.button },
   beside: { flexDirection: 'row', gap: 6, paddingHorizontal: space.md },
-  below: { flex: 1, paddingVertical: space.xs },
+  below: { flexGrow: 1, flexShrink: 1, paddingVertical: space.xs },
 })

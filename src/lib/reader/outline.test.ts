@@ -29,3 +29,9 @@ test.each([
 ])('at %j the current entry is %s, whatever the order of the outline', (position, id) => {
   expect(currentRowId(outlineRows(OUTLINE, new Set()), position)).toBe(id)
 })
+
+test('a chosen entry stays current only on its own page', () => {
+  const rows = outlineRows(OUTLINE, new Set())
+  expect(currentRowId(rows, at(2, 0), '0.0')).toBe('0.0')
+  expect(currentRowId(rows, at(3, 0), '0.0')).toBe('0.0.0')
+})

@@ -30,8 +30,13 @@ export function outlineRows(entries: OutlineEntry[], closed: ReadonlySet<string>
 const top = (position: ReadingPosition) => position.offset?.y ?? 0
 const compare = (a: ReadingPosition, b: ReadingPosition) => a.page - b.page || top(a) - top(b)
 
-/** The section that the reader is in: the last to begin before them, wherever the outline lists it. */
-export function currentRowId(rows: OutlineRow[], reading: ReadingPosition) {
+/**
+ * The section that the reader is in: the last to begin before them, wherever the outline lists it. A chosen one
+ * stays current on its page, as the view cannot always bring its heading to the top.
+ */
+export function currentRowId(rows: OutlineRow[], reading: ReadingPosition, chosenId?: string) {
+  const chosen = rows.find(({ id }) => id === chosenId)
+  if (chosen?.position?.page === reading.page) return chosen.id
   const reach = { page: reading.page, offset: { x: 0, y: top(reading) + HEADING_REACH } }
   let current: { id: string; position: ReadingPosition } | null = null
   for (const { id, position } of rows) {
