@@ -13,6 +13,8 @@ function bundle(options: BuildOptions) {
     bundle: true,
     minify: true,
     format: 'iife',
+    // The sources are modules, which are strict.
+    banner: { js: "'use strict';" },
     target: ['chrome125', 'safari18'],
     // pdf.js reads import.meta only under Node.
     logOverride: { 'empty-import-meta': 'silent' },

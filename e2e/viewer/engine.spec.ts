@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs'
-import { PDFName } from '@cantoo/pdf-lib'
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib'
 import type { Page } from '@playwright/test'
 import * as fc from 'fast-check'
 import { PdfError, type OutlineEntry } from '../../src/lib/viewer/pdfEngine'
@@ -93,7 +93,20 @@ test('a damaged page says so, and the others are drawn', async ({ viewer, page }
   await expect(sheet(page, 3).locator('canvas')).toBeVisible()
 })
 
-test('cut and mutated files give a result or a PdfError', async ({ viewer }) => {
+test('a long file opens at a deep page from a small part of its bytes', async ({ viewer, page }) => {
+  const pdf = await PDFDocument.create()
+  for (let number = 1; number <= 300; number++) {
+    pdf.addPage().drawText(`This is page ${number}`, { y: 700 })
+    // Stands for the figures that lie between one page's entry and the next.
+    pdf.context.register(pdf.context.stream(new Uint8Array(20_000)))
+  }
+  const bytes = await pdf.save({ useObjectStreams: false })
+  await show(viewer, { bytes }, { page: 250 })
+  await expect(sheet(page, 250)).toHaveText('This is page 250')
+  expect(viewer.bridge.bytes).toBeLessThan(bytes.length / 10)
+})
+
+test('500 cut and mutated files give a result or a PdfError', async ({ viewer }) => {
   const { bytes } = await makePaper({ pages: 2 })
   const place = fc.nat(bytes.length - 1).map((index) => (index * 7919) % bytes.length)
   const damage = fc.oneof(
@@ -105,7 +118,7 @@ test('cut and mutated files give a result or a PdfError', async ({ viewer }) => 
     }),
   )
   const outcomes = new Set<string>()
-  for (const damaged of await fc.sample(damage, { seed: 6, numRuns: Number(process.env.MUTATIONS ?? 150) })) {
+  for (const damaged of await fc.sample(damage, { seed: 6, numRuns: 500 })) {
     const source = viewer.store(damaged)
     const results = await Promise.allSettled([
       viewer.engine.inspect(source),

@@ -47,16 +47,10 @@ export function createDocuments(host: Host) {
     }
   }
 
-  /** Opens the document once more, on another thread, for `work` alone. */
-  function withCopy(source: PdfSource, work: (document: OpenDocument) => Promise<void>) {
-    const { opened, close } = openDocument(source, host, pool)
-    return opened.then(work).finally(close)
-  }
-
   function forget(path: string) {
     for (const entry of entries) if (entry.source.path === path) entry.close()
   }
 
-  return { withOpen, withCopy, forget }
+  return { withOpen, forget }
 }
 export type Documents = ReturnType<typeof createDocuments>

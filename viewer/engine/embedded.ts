@@ -1,4 +1,5 @@
 import { toByteArray } from 'base64-js'
+import { VerbosityLevel } from '../pdfjs'
 
 /** A file that the build put into the page. */
 export function embeddedFile(name: string) {
@@ -8,8 +9,15 @@ export function embeddedFile(name: string) {
 }
 
 /** How pdf.js gets its character maps, standard fonts and image decoders. */
-export class EmbeddedDataFactory {
+class EmbeddedDataFactory {
   async fetch({ filename }: { filename: string }) {
     return embeddedFile(filename)
   }
+}
+
+export const OFFLINE_OPTIONS = {
+  BinaryDataFactory: EmbeddedDataFactory,
+  useWorkerFetch: false,
+  useSystemFonts: false,
+  verbosity: VerbosityLevel.ERRORS,
 }

@@ -1,14 +1,8 @@
 import { createParagraphFinder, type ParagraphFinder } from '../../src/lib/paragraphs'
 import { PdfError, type PdfSource } from '../../src/lib/viewer/pdfEngine'
 import type { Host } from '../host'
-import {
-  getDocument,
-  PasswordException,
-  PasswordResponses,
-  VerbosityLevel,
-  type PDFDocumentProxy,
-} from '../pdfjs'
-import { EmbeddedDataFactory } from './embedded'
+import { getDocument, PasswordException, PasswordResponses, type PDFDocumentProxy } from '../pdfjs'
+import { OFFLINE_OPTIONS } from './embedded'
 import { chunkBytes, HostRanges } from './ranges'
 import type { WorkerPool } from './workers'
 
@@ -46,10 +40,7 @@ export function openDocument(source: PdfSource, host: Host, pool: WorkerPool) {
     disableAutoFetch: true,
     disableStream: true,
     password: source.password,
-    BinaryDataFactory: EmbeddedDataFactory,
-    useWorkerFetch: false,
-    useSystemFonts: false,
-    verbosity: VerbosityLevel.ERRORS,
+    ...OFFLINE_OPTIONS,
   })
 
   let waiting = 0

@@ -1,5 +1,6 @@
 import { PDFWorker, VerbosityLevel } from '../pdfjs'
 import { embeddedFile } from './embedded'
+import { warmUp } from './warmUp'
 
 const MOST_IDLE = 2
 
@@ -23,6 +24,7 @@ export function createWorkerPool() {
   }
 
   const idle = [start()]
+  warmUp(idle[0]!.pdfWorker).catch(() => {})
 
   return {
     end,

@@ -1,6 +1,6 @@
 import type { ReadingPosition } from '../../src/lib/viewer/textSurface'
 import { positionOf, type Destination } from '../engine/destinations'
-import { PDFLinkService, type EventBus, type PDFDocumentProxy } from '../pdfjs'
+import { PDFLinkService, type EventBus, type PDFDocumentProxy, type PDFPageView } from '../pdfjs'
 import type { Emit } from './emit'
 import type { Stage } from './stage'
 
@@ -14,6 +14,11 @@ export class StageLinks extends PDFLinkService {
   ) {
     super({ eventBus })
     this.setDocument(pdf)
+    eventBus.on('annotationlayerrendered', ({ source }: { source: PDFPageView }) => {
+      // A link is an empty box over the page's text, which gives it no name.
+      for (const link of source.div.querySelectorAll('a:not([title])'))
+        link.ariaLabel = 'Link in this document'
+    })
   }
 
   override get isInPresentationMode() {

@@ -91,9 +91,8 @@ export function createPages({ document: { pdf, watch }, stage, content, services
   }
 
   function draw(slot: PageSlot) {
-    const drawing = slot.draw()
     // A page that fails part way keeps what was drawn of it.
-    if (drawing) watch(drawing).then(drawNext, drawNext)
+    slot.draw()?.then(drawNext, drawNext)
   }
 
   const drawNeighbourSoon = throttle(

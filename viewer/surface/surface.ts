@@ -4,7 +4,6 @@ import type { Handlers } from '../../src/lib/viewer/peer'
 import type { Scene, viewerCalls } from '../../src/lib/viewer/protocol'
 import type { Documents } from '../engine/documents'
 import type { OpenDocument } from '../engine/openDocument'
-import { textForSearch } from '../engine/searchText'
 import type { Host } from '../host'
 import type { Emit } from './emit'
 import { startVisit, type Visit } from './visit'
@@ -62,8 +61,7 @@ export function createSurface(documents: Documents, host: Host) {
       const signal = AbortSignal.any([left, document.ended])
       if (signal.aborted) return document.ended.throwIfAborted()
       const emitWhileHere: Emit = (name, event) => signal.aborted || emit(name, event)
-      const searchText = textForSearch(document.pdf, scene.source, documents, signal)
-      started.resolve(startVisit({ document, searchText, scene, pageSize, emit: emitWhileHere, signal }))
+      started.resolve(startVisit({ document, scene, pageSize, emit: emitWhileHere, signal }))
       await aborted(signal)
       if (left.aborted) return
       emit('failed', { message: describeError(signal.reason) })

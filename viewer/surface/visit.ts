@@ -3,7 +3,7 @@ import type { PagePoint, PageRect } from '../../src/lib/pdf/geometry'
 import type { Highlight, Scene } from '../../src/lib/viewer/protocol'
 import type { ViewRect } from '../../src/lib/viewer/textSurface'
 import type { OpenDocument } from '../engine/openDocument'
-import { EventBus, type PDFDocumentProxy } from '../pdfjs'
+import { EventBus } from '../pdfjs'
 import type { Emit } from './emit'
 import { Finder } from './finder'
 import { listenForKeys } from './keys'
@@ -23,7 +23,6 @@ const TAP_REACH = 20
 
 interface VisitParts {
   document: OpenDocument
-  searchText: PDFDocumentProxy
   scene: Scene
   /** The size of the page to open at, which the others are taken to share until they load. */
   pageSize: Size
@@ -45,14 +44,14 @@ function createScroller(signal: AbortSignal) {
 }
 
 /** One document on the screen, from `show` until `signal` aborts. */
-export function startVisit({ document, searchText, scene, pageSize, emit, signal }: VisitParts) {
+export function startVisit({ document, scene, pageSize, emit, signal }: VisitParts) {
   const { pdf, paragraphs, watch } = document
   const { scroller, content } = createScroller(signal)
   const sizes = Array<Size>(pdf.numPages).fill(pageSize)
   const stage = createStage({ scroller, content, sizes, mode: scene.mode, position: scene.position, signal })
   const eventBus = new EventBus()
   const linkService = new StageLinks(eventBus, pdf, stage, emit)
-  const findController = new Finder({ pdf: searchText, eventBus, linkService, stage, emit })
+  const findController = new Finder({ pdf, eventBus, linkService, stage, emit })
   signal.addEventListener('abort', () => findController.end())
   const pages = createPages({
     document,
