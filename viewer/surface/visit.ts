@@ -97,9 +97,8 @@ export function startVisit({ document, scene, pageSize, emit, signal }: VisitPar
     emit('tapped', { page: point.page, result, anchor: takeAnchor() })
   }
 
-  function prepareTaps() {
-    if (translateMode) stage.pagesInView().forEach((page) => paragraphs.prepare(page))
-  }
+  /** Also outside Translate mode, so that the first tap after turning it on is as quick as the rest. */
+  const prepareTaps = () => stage.pagesInView().forEach((page) => paragraphs.prepare(page))
 
   function setTranslateMode(on: boolean) {
     translateMode = on
@@ -138,10 +137,7 @@ export function startVisit({ document, scene, pageSize, emit, signal }: VisitPar
     scroll: turning.scroll,
     highlight,
     find: findController.search.bind(findController),
-    setTranslateMode(on: boolean) {
-      setTranslateMode(on)
-      prepareTaps()
-    },
+    setTranslateMode,
   }
 }
 export type Visit = ReturnType<typeof startVisit>
