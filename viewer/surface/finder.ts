@@ -1,4 +1,5 @@
 import { sumBy, throttle } from 'es-toolkit'
+import { readingAhead } from '../engine/readAhead'
 import { PDFFindController, type EventBus, type PDFDocumentProxy, type PDFLinkService } from '../pdfjs'
 import type { Emit } from './emit'
 import { pageRectOf } from './pageRects'
@@ -23,7 +24,7 @@ export class Finder extends PDFFindController {
   constructor(private readonly parts: FinderParts) {
     super({ eventBus: parts.eventBus, linkService: parts.linkService, delay: TYPING_MS })
     this.onIsPageVisible = (page: number) => parts.stage.pagesInView().includes(page)
-    this.setDocument(parts.pdf)
+    this.setDocument(readingAhead(parts.pdf))
     parts.eventBus.on('updatefindcontrolstate', this.report)
   }
 
