@@ -18,9 +18,16 @@ const DIRECT_LOOKUP = `
     }
 `
 
-/** The source of pdf.js's worker, with the one change that the viewer makes to it. */
+/** pdf.js stops opening a document that has been closed by throwing this, and nothing catches it. */
+const QUIET_CLOSING = `
+self.addEventListener("unhandledrejection", (event) => {
+  if (event.reason?.message === "Worker was terminated") event.preventDefault();
+});
+`
+
+/** The source of pdf.js's worker, with the viewer's changes. */
 export function pdfWorkerSource(path: string) {
   const [before, after, ...more] = readFileSync(path, 'utf8').split(PAGE_LOOKUP)
   if (!after || more.length > 0) throw new Error('This version of pdf.js finds its pages in another way.')
-  return before + PAGE_LOOKUP + DIRECT_LOOKUP + after
+  return before + PAGE_LOOKUP + DIRECT_LOOKUP + after + QUIET_CLOSING
 }
