@@ -4,10 +4,10 @@ import type { PDFDocumentProxy } from 'pdfjs-dist'
 
 const PDFJS = dirname(createRequire(join(process.cwd(), 'package.json')).resolve('pdfjs-dist/package.json'))
 
-/** Opens a PDF under Node, with the character maps and fonts that the viewer has, and closes it after `use`. */
+/** Opens a PDF under Node, with the character maps and fonts that the viewer has, and closes it after `work`. */
 export async function withPdf<Result>(
   source: { data: Uint8Array; password?: string },
-  use: (pdf: PDFDocumentProxy) => Promise<Result>,
+  work: (pdf: PDFDocumentProxy) => Promise<Result>,
 ): Promise<Result> {
   const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs')
   const task = getDocument({
@@ -18,7 +18,7 @@ export async function withPdf<Result>(
     verbosity: VerbosityLevel.ERRORS,
   })
   try {
-    return await use(await task.promise)
+    return await work(await task.promise)
   } finally {
     await task.destroy()
   }

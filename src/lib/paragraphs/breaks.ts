@@ -1,4 +1,4 @@
-import { type Line, type Margins, sameSize, type Stack, widthOf } from './model'
+import { type Line, type Margins, pitchAt, sameSize, type Stack, widthOf } from './model'
 import { splitWhere } from './statistics'
 import { isCode, type TypeStyle } from './typeStyle'
 import {
@@ -95,11 +95,9 @@ function startsParagraph(
 
 /** How much further the line is from the one above than lines usually are here. */
 function extraLeading(lines: Line[], index: number, style: TypeStyle): number {
-  const pitchAt = (at: number) =>
-    lines[at] && lines[at - 1] ? lines[at].baseline - lines[at - 1]!.baseline : Infinity
   const { size } = lines[index]!
-  const pitch = pitchAt(index)
-  const local = Math.min(pitchAt(index - 1), pitchAt(index + 1))
+  const pitch = pitchAt(lines, index)
+  const local = Math.min(pitchAt(lines, index - 1), pitchAt(lines, index + 1))
   const usual = style.pitchOf(size)
   if (local === Infinity) return pitch - usual
   if (Math.abs(local - pitch) < 0.1 * size) return 0
@@ -108,12 +106,12 @@ function extraLeading(lines: Line[], index: number, style: TypeStyle): number {
 
 /** Beside a figure the lines are shorter than the column, but they still end together. */
 function wrapsAroundFigure(line: Line, above: Line | undefined, below: Line, finished: boolean): boolean {
-  const endsWith = (other: Line | undefined) =>
-    other !== undefined &&
-    Math.abs(other.right - line.right) < 0.05 * line.size &&
-    widthOf(line) > 9 * line.size
-  return finished ? endsWith(above) && endsWith(below) : endsWith(above) || endsWith(below)
+  const [withAbove, withBelow] = [endTogether(line, above), endTogether(line, below)]
+  return widthOf(line) > 9 * line.size && (finished ? withAbove && withBelow : withAbove || withBelow)
 }
+
+const endTogether = (line: Line, other: Line | undefined) =>
+  other !== undefined && Math.abs(other.right - line.right) < 0.05 * line.size
 
 const changesFont = (above: Line, line: Line) =>
   !line.fonts.includes(above.font) && !above.fonts.includes(line.font)

@@ -8,6 +8,7 @@ import { createPageStore, type PageSource } from './pageStore'
 import { partAt, partsOfParagraph } from './paragraphParts'
 import { paragraphText } from './paragraphText'
 import { rectsOf } from './rects'
+import type { PageSpelling } from './vocabulary'
 
 /** Half a fingertip on a page shown at about its printed size. */
 const DEFAULT_REACH = 12
@@ -29,9 +30,8 @@ export interface ParagraphFinder {
 export function createFinder(source: PageSource): ParagraphFinder {
   const store = createPageStore(source)
 
-  async function paragraphOf(parts: Part[]): Promise<Paragraph> {
-    const spelling = await store.spellingAround(parts[0]!.layout.page)
-
+  /** `spelling` is that around the paragraph's first page, so that every tap on it gives the same text. */
+  function paragraphOf(parts: Part[], spelling: () => PageSpelling[]): Paragraph {
     return {
       text: paragraphText(
         parts.map((part) => part.block),
@@ -49,7 +49,10 @@ export function createFinder(source: PageSource): ParagraphFinder {
       const index = blockAt(layout, x, y, reach)
       if (index === undefined) return { found: 'nothing' }
       const parts = await partsOfParagraph(partAt(layout, index), store.layoutIfReadable)
-      return { found: 'paragraph', paragraph: await paragraphOf(parts) }
+      return {
+        found: 'paragraph',
+        paragraph: paragraphOf(parts, await store.spellingAround(parts[0]!.layout.page)),
+      }
     },
 
     async prepare(page) {
@@ -65,11 +68,12 @@ export function createFinder(source: PageSource): ParagraphFinder {
         signal?.throwIfAborted()
         const layout = await store.layoutIfReadable(page)
         if (!layout?.blocks.length) pagesWithoutText++
+        const spelling = await store.spellingAround(page)
         for (let index = 0; layout && index < layout.blocks.length; index++) {
           if (resumed.delete(`${page}:${index}`)) continue
           const parts = await partsOfParagraph(partAt(layout, index), store.layoutIfReadable)
           for (const part of parts.slice(1)) resumed.add(`${part.layout.page}:${part.index}`)
-          paragraphs.push(await paragraphOf(parts))
+          paragraphs.push(paragraphOf(parts, spelling))
         }
         onProgress?.(page, source.pageCount)
       }

@@ -91,7 +91,8 @@ function endOfFormula(line: Fragment, fragments: Fragment[], from: number): numb
       piece.size > 1.1 * em
     )
       break
-    if (offset < 0.1 && piece.size > 0.9 * em) return index > from ? index : 0
+    if (offset < 0.1 && piece.size > 0.9 * em)
+      return index > from && piece.left > right - em ? index : stacked
     if (piece.runs.some((run) => run.text.length > 12) || piece.left < line.left + 0.3 * em) break
     // A fraction may also end the line.
     const above = fragments[index - 1]!

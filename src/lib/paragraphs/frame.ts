@@ -24,6 +24,7 @@ export function intoFrame({ turns, slope, mirrored }: Frame, pageX: number, page
 }
 
 export function displayedBox({ turns, slope, mirrored }: Frame, { left, right, top, bottom }: Box): Box {
+  if (turns === 0 && slope === 0 && !mirrored) return { left, right, top, bottom }
   const corner = (frameX: number, frameY: number): Box => {
     const [x, y] = turned((4 - turns) % 4, ...levelled(-slope, mirrored ? -frameX : frameX, frameY))
     return { left: x, right: x, top: y, bottom: y }

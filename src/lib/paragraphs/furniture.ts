@@ -53,7 +53,12 @@ function runningLines(layer: Layer, others: Layer[], edge: Edge): Line[] {
   let pending: Line[] = []
   for (const [index, row] of rows.slice(0, MOST_ROWS).entries()) {
     const inner = rows[index + 1]?.[0]
-    const clearance = inner ? -verticalOverlap(row[0]!, inner) / Math.min(row[0]!.size, inner.size) : Infinity
+    // A page may hold nothing but its number, but close-set lines with nothing after them are its text.
+    const clearance = inner
+      ? -verticalOverlap(row[0]!, inner) / Math.min(row[0]!.size, inner.size)
+      : pending.length > 0
+        ? 0
+        : Infinity
     const numbered = (line: Line) => index === 0 && clearance > 0.8 && PAGE_NUMBER.test(line.text)
     const repeated = (line: Line) => /\p{L}{2}/u.test(line.text) && !captionLabel(line.text) && recurs(line)
     const found = row.filter(

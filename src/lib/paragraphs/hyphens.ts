@@ -101,6 +101,5 @@ export function lostItsHyphen(
   if (known && leavesRoom) return true
   if (!known && !leavesRoom) return false
 
-  const isWord = (word: string) => isEnglishWord(word) || standsWithinLine(word, spelling())
-  return !isWord(head) || !isWord(tail)
+  return [head, tail].some((word) => !isEnglishWord(word) && !standsWithinLine(word, spelling()))
 }

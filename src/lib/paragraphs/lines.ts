@@ -83,7 +83,9 @@ function sameLine(end: Fragment, next: Fragment, atStart: boolean, near: SpanGri
   if (isMarker(marker) && (apart === 1 || (alike && gap < 1.6 && !marker.startsWith('(')))) return true
   if (!inTurn && (!alike || gap > WIDEST_STRETCH_OUT_OF_TURN)) return false
   // With only a line or two in each column, no run of lines shows the gutter.
-  const mayBeGutter = inTurn ? bothLong && gap > 0.9 : gap > WIDEST_SPACE
+  const wordsAfterLongLine =
+    widthOf(end) > NARROWEST_COLUMN * em && gap > 1.5 && /\p{L}{2}/u.test(next.runs[0]!.text)
+  const mayBeGutter = inTurn ? (bothLong && gap > 0.9) || wordsAfterLongLine : gap > WIDEST_SPACE
   if (mayBeGutter && !isBridged(end, next, near)) return false
   if (!inTurn && widthOf(next) > NARROWEST_COLUMN * em && startsColumn(next, near)) return false
   return !isGutter(end, next, near)
@@ -92,9 +94,7 @@ function sameLine(end: Fragment, next: Fragment, atStart: boolean, near: SpanGri
 function lineOf(runs: Run[]): Line {
   const size = sizeOf(runs)
   const main = runs.length === 1 ? runs : runs.filter((run) => Math.abs(run.size - size) < 0.1 * size)
-  // In a formula the relation stands on the baseline, however wide the denominator.
-  const weight = (run: Run) => widthOf(run) + (run.text.includes('=') ? 10 * size : 0)
-  const { baseline } = main.reduce((best, run) => (weight(run) > weight(best) ? run : best))
+  const { baseline } = main.reduce((best, run) => (claimToBaseline(run) > claimToBaseline(best) ? run : best))
   const fonts: string[] = []
   let left = Infinity
   let right = runs[0]!.right
@@ -134,3 +134,6 @@ function sizeOf(runs: Run[]): number {
     (run) => (widthOf(run) + 0.1) * run.size ** 3,
   )!
 }
+
+/** In a formula the relation stands on the baseline, however wide the denominator. */
+const claimToBaseline = (run: Run) => widthOf(run) + (run.text.includes('=') ? 10 * run.size : 0)

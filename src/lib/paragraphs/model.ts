@@ -99,3 +99,7 @@ export function boxAround(boxes: Box[]): Box {
   }
   return around
 }
+
+/** The distance from the baseline above to that of the line at `index`, or Infinity at either end. */
+export const pitchAt = (lines: Line[], index: number) =>
+  index > 0 && index < lines.length ? lines[index]!.baseline - lines[index - 1]!.baseline : Infinity

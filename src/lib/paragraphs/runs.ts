@@ -21,7 +21,7 @@ export function runsByDirection({ content, viewport }: PageContent): Run[][] {
   let afterSpace = false
   for (const item of content.items) {
     if (!('str' in item) || item.str === '') continue
-    const text = plainCharacters(item.str).trim()
+    const text = isUnnamedMinus(item) ? '−' : plainCharacters(item.str).trim()
     if (text === '') {
       afterSpace ||= item.str === ' '
       continue
@@ -69,3 +69,7 @@ function overprints(run: Run, previous: Run | undefined): boolean {
     Math.abs(run.baseline - previous.baseline) < 0.12 * run.size
   )
 }
+
+/** TeX's symbol font keeps its minus at code 0. Its font of large brackets has one there too, 0.46 em wide. */
+const isUnnamedMinus = ({ str, width, height }: { str: string; width: number; height: number }) =>
+  str === '\0' && Math.abs(width / height - 0.46) > 0.03

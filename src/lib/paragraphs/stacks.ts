@@ -1,4 +1,4 @@
-import { horizontalOverlap, type Line, type Margins, sameSize, type Stack, widthOf } from './model'
+import { horizontalOverlap, type Line, type Margins, pitchAt, sameSize, type Stack, widthOf } from './model'
 import { createSpanGrid } from './spanGrid'
 import { commonest, countOf, splitWhere } from './statistics'
 import type { TypeStyle } from './typeStyle'
@@ -86,9 +86,8 @@ export const columnsOf = (chains: Chain[], style: TypeStyle) =>
     .map((chain) => marginsOf(chain, style))
 
 function isSetOff(chain: Chain, index: number, style: TypeStyle): boolean {
-  const pitchAt = (at: number) => (chain[at]?.baseline ?? NaN) - (chain[at - 1]?.baseline ?? NaN)
   const { size } = chain[index]!
-  const pitch = pitchAt(index)
+  const pitch = pitchAt(chain, index)
   const above = chain[index - 1]!
   if (!sameSize(above.size, size)) {
     const resumes = index >= 2 && sameSize(chain[index - 2]!.size, size)
@@ -96,7 +95,7 @@ function isSetOff(chain: Chain, index: number, style: TypeStyle): boolean {
     if (!resumes && !returns && !above.fonts.includes(chain[index]!.font)) return true
   }
   if (pitch < style.pitchOf(size) + 0.45 * size) return false
-  const repeats = (at: number) => Math.abs(pitchAt(at) - pitch) < 0.1 * size
+  const repeats = (at: number) => Math.abs(pitchAt(chain, at) - pitch) < 0.1 * size
   return !(above.wordy && (repeats(index - 1) || repeats(index + 1)))
 }
 
