@@ -2,13 +2,13 @@ import { createStore, promisifyRequest } from 'idb-keyval'
 
 /** One IndexedDB database of values under string keys. */
 export function openDatabase<Value>(name: string) {
-  const use = createStore(name, name)
+  const inStore = createStore(name, name)
   const startingWith = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`)
   const keysIn = (store: IDBObjectStore, prefix: string) =>
     promisifyRequest(store.getAllKeys(startingWith(prefix))) as Promise<string[]>
 
   const write = (change: (store: IDBObjectStore) => void) =>
-    use('readwrite', (store) => {
+    inStore('readwrite', (store) => {
       change(store)
       // Without this the write waits for a round trip to the page, which a closing tab never makes.
       store.transaction.commit()
@@ -16,12 +16,12 @@ export function openDatabase<Value>(name: string) {
     })
 
   return {
-    get: (key: string) => use('readonly', (store) => promisifyRequest<Value | undefined>(store.get(key))),
+    get: (key: string) => inStore('readonly', (store) => promisifyRequest<Value | undefined>(store.get(key))),
     set: (key: string, value: Value) => write((store) => store.put(value, key)),
     remove: (keys: string[]) => write((store) => keys.forEach((key) => store.delete(key))),
-    keys: (prefix: string) => use('readonly', (store) => keysIn(store, prefix)),
+    keys: (prefix: string) => inStore('readonly', (store) => keysIn(store, prefix)),
     entries: (prefix: string) =>
-      use('readonly', async (store) => {
+      inStore('readonly', async (store) => {
         const [keys, values] = await Promise.all([
           keysIn(store, prefix),
           promisifyRequest<Value[]>(store.getAll(startingWith(prefix))),

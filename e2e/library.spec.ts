@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test'
+import { makePaper } from './papers/makePaper'
+import { expectAccessible } from './support/accessibility'
+import { backToLibrary, button, deleteFromLibrary, importPaper, libraryItem } from './support/actions'
+import { expect, test } from './support/app'
+import { stored } from './support/storage'
+
+async function addPapers(page: Page, ...titles: string[]) {
+  for (const title of titles) {
+    await importPaper(page, await makePaper({ title, pages: 1 }))
+    await backToLibrary(page)
+  }
+}
+
+test('acceptance check 10: bookmark filter', async ({ app: { page } }) => {
+  await addPapers(page, 'Kept for Later', 'Read and Forgotten')
+  await button(page, 'Bookmark Kept for Later').click()
+  await page.getByRole('tab', { name: 'Bookmarked' }).click()
+  await expect(page.getByRole('listitem')).toHaveText([/Kept for Later/])
+
+  await page.getByRole('tab', { name: 'All' }).click()
+  await button(page, 'Bookmark Read and Forgotten').click()
+  await page.getByRole('tab', { name: 'Bookmarked' }).click()
+  await expect(page.getByRole('listitem')).toHaveText([/Read and Forgotten/, /Kept for Later/])
+})
+
+test('search matches title and authors, whatever the case and accents', async ({ app: { page } }) => {
+  await addPapers(page, 'Über die Absätze', 'Columns (and Gutters)')
+  const search = page.getByRole('textbox', { name: 'Search library' })
+  await search.fill('ABSATZE')
+  await expect(page.getByRole('listitem')).toHaveText([/Über/])
+  await search.fill('second author (')
+  await expect(page.getByRole('listitem')).toHaveText([/Columns/])
+  await search.fill('.*')
+  await expect(page.getByText('No matches')).toBeVisible()
+})
+
+test('the menu opens by long press, right click and its button', async ({ app }) => {
+  const { page } = app
+  await addPapers(page, 'Old Name')
+  const title = libraryItem(page, 'Old Name').getByText('Old Name')
+
+  await title.hover()
+  await page.mouse.down()
+  await expect(page.getByRole('dialog')).toBeVisible()
+  await page.mouse.up()
+  await button(page, 'Bookmark').click()
+  await expect(button(page, 'Bookmark Old Name')).toHaveAttribute('aria-pressed', 'true')
+
+  await title.click({ button: 'right' })
+  await button(page, 'Delete').click()
+  await button(page, 'Cancel').click()
+
+  await button(page, 'More for Old Name').click()
+  await button(page, 'Rename').click()
+  const field = page.getByRole('textbox', { name: 'Title' })
+  await field.fill('  ')
+  await field.press('Enter')
+  await expect(page.getByText('Type a title.')).toBeVisible()
+  await field.fill(' New  Name ')
+  await field.press('Enter')
+  await expect(libraryItem(page, 'New Name')).toBeVisible()
+
+  await app.restart()
+  await expect(button(app.page, 'Bookmark New Name')).toHaveAttribute('aria-pressed', 'true')
+})
+
+test('deleting removes the file and its cover', async ({ app: { page } }) => {
+  await addPapers(page, 'Short Lived')
+  expect(Object.keys(await stored(page, 'files'))).toHaveLength(2)
+  await deleteFromLibrary(page, 'Short Lived')
+  await expect(page.getByText('No documents yet')).toBeVisible()
+  await expect.poll(() => stored(page, 'files')).toEqual({})
+})
+
+test('markup in a title or a file name stays text', async ({ app: { page } }) => {
+  const title = '<img src=x onerror="document.title=1"> & <b>more</b>'
+  await addPapers(page, title)
+  await importPaper(page, await makePaper({ title: '', fileName: '<i>name<i>.pdf', pages: 1 }))
+  await backToLibrary(page)
+  await expect(libraryItem(page, title)).toBeVisible()
+  await expect(libraryItem(page, '<i>name<i>')).toBeVisible()
+})
+
+for (const viewport of [
+  { width: 1180, height: 820 },
+  { width: 390, height: 844 },
+]) {
+  test(`the Library is accessible at a width of ${viewport.width}`, async ({ app: { page } }) => {
+    await page.setViewportSize(viewport)
+    await expect(button(page, 'Browse archive')).toBeVisible()
+    await expectAccessible(page)
+    await addPapers(page, 'One Paper')
+    await expectAccessible(page)
+    await button(page, 'More for One Paper').click()
+    await button(page, 'Rename').click()
+    await expectAccessible(page)
+  })
+}
