@@ -61,6 +61,14 @@ export function ProviderCard({ form }: { form: ProviderForm }) {
           disabled={!account.hasKey && !hasTypedKey}
           onPress={form.test}
         />
+        {account.hasKey && !isActive && (
+          <Button
+            label="Activate"
+            aria-label={`Activate ${name}`}
+            look="quiet"
+            onPress={() => providers.activate(form.provider).catch(showError)}
+          />
+        )}
         <Button
           label="Remove"
           aria-label={`Remove ${name} key`}

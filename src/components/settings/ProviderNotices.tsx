@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { providerName } from '@/lib/ai/adapters'
@@ -33,24 +34,22 @@ function OutcomeNotice({ form, account, outcome }: Props & { outcome: Outcome })
   const { model } = connectionOf(form.provider, account)
   switch (outcome.is) {
     case 'saved':
-      return <Success message="Saved" />
+      return <Status message="Saved" succeeded />
     case 'working':
-      return <Success message={`The key works with ${model}`} />
+      return <Status message={`The key works with ${model}`} succeeded />
     case 'testing':
       return (
-        <Banner tone="notice" message={`Waiting for ${providerName(form.provider)}…`}>
+        <Status message={`Waiting for ${providerName(form.provider)}…`}>
           <Button label="Cancel" look="quiet" onPress={form.cancel} />
-        </Banner>
+        </Status>
       )
     case 'removed':
       return (
-        <Banner
-          tone="notice"
-          message="Key removed"
-          detail={active ? `The active provider is ${providerName(active)}.` : undefined}
+        <Status
+          message={active ? `Key removed. The active provider is ${providerName(active)}.` : 'Key removed'}
         >
           {outcome.undo && <Button label="Undo" look="quiet" onPress={outcome.undo} />}
-        </Banner>
+        </Status>
       )
     case 'failed':
       return <ProviderErrorBanner error={outcome.error} onRetry={outcome.retry} inSettings />
@@ -83,18 +82,23 @@ function AccountNotice({ form, account: { keyLost, savedKey, endpoint, deploymen
   return null
 }
 
-function Success({ message }: { message: string }) {
+function Status({
+  message,
+  succeeded,
+  children,
+}: PropsWithChildren<{ message: string; succeeded?: boolean }>) {
   return (
-    <View role="status" style={styles.success}>
-      <Icon name="checkmark-circle" size={20} color="success" />
-      <Text variant="button" color="success" style={styles.words}>
+    <View style={styles.status}>
+      {succeeded && <Icon name="checkmark-circle" size={20} color="success" />}
+      <Text variant="button" color={succeeded ? 'success' : 'text'} role="status" style={styles.words}>
         {message}
       </Text>
+      {children}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  success: { flexDirection: 'row', gap: space.sm },
+  status: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1 },
 })

@@ -37,6 +37,7 @@ export async function exchange(transport: Transport, call: Call, key: string, op
   const adapter = ADAPTERS[connection.provider]
   const deadline = startDeadline(options.signal, transport.limits)
   const unavailable = (detail: string) => explain('unavailable', connection, { detail })
+  const connectionLost = () => explain('offline', connection, { detail: 'The connection was lost.' })
 
   // A followed redirect would carry the key's header to another host.
   const send = (url: string, init?: { method: string; headers: Record<string, string>; body: string }) =>
@@ -62,7 +63,7 @@ export async function exchange(transport: Transport, call: Call, key: string, op
   }
 
   async function explainNoResponse() {
-    if (!transport.isOnline()) return explain('offline', connection, { detail: 'The connection was lost.' })
+    if (!transport.isOnline()) return connectionLost()
     if (connection.endpoint) {
       const detail = `Check that ${new URL(connection.endpoint).host} is right and that you're online. On a computer, the resource must also allow requests from a browser.`
       return explain('badEndpoint', connection, { detail })
@@ -70,8 +71,8 @@ export async function exchange(transport: Transport, call: Call, key: string, op
     const probe = adapter.keyProbeUrl && (await send(adapter.keyProbeUrl).catch(() => null))
     if (!probe) return explain('offline', connection, { detail: `Couldn't reach ${adapter.name}.` })
     const error = explainRefusal(await refusalOf(probe, deadline.heard))
-    // Any other answer is about listing models, which a good key may be barred from.
-    return error.kind === 'keyRejected' ? error : unavailable(`${adapter.name} did not answer the request.`)
+    const isAboutAccess = error.kind === 'keyRejected' || error.kind === 'blocked'
+    return isAboutAccess ? error : unavailable(`${adapter.name} did not answer the request.`)
   }
 
   async function converse() {
@@ -103,7 +104,7 @@ export async function exchange(transport: Transport, call: Call, key: string, op
       return unavailable(`${adapter.name} ${what} ${seconds}.`)
     }
     if (error instanceof ProviderError) return error
-    if (!transport.isOnline()) return explain('offline', connection, { detail: 'The connection was lost.' })
+    if (!transport.isOnline()) return connectionLost()
     return unavailable(`The reply from ${adapter.name} broke off or could not be read.`)
   }
 
