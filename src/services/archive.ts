@@ -36,10 +36,10 @@ export function awaitPaper(archiveId: string, isInView: () => boolean) {
   awaited = { archiveId, isInView }
 }
 
-export async function downloadOrOpen(paper: Identifier) {
+export async function downloadOrOpen(paper: Identifier, version = paper.version) {
   const isAwaited = () => awaited?.archiveId === paper.archiveId && awaited.isInView()
   try {
-    const document = await downloads.start(paper)
+    const document = await downloads.start(paper, version)
     if (document && isAwaited()) openReader(document.id)
     else if (document) showSuccess(`Added to your library: ${document.title}`)
   } catch (error) {
@@ -47,3 +47,12 @@ export async function downloadOrOpen(paper: Identifier) {
     showError(new Error(`Couldn't download ${formatIdentifier(paper)}: ${describeError(error)}`))
   }
 }
+
+network.subscribe(({ online }) => {
+  if (!online) return
+  for (const download of downloads.state.getState().byArchiveId.values()) {
+    if (download.state === 'failed' && download.failure.kind === 'offline') {
+      void downloadOrOpen(download.chosen, download.tried.version)
+    }
+  }
+})

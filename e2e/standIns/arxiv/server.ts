@@ -4,11 +4,11 @@ import type { AddressInfo } from 'node:net'
 import { errorFeed, feedOf, type ListedPaper } from './feeds'
 import { feedReply, pdfReply, webPageReply, type Reply } from './replies'
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
   url: URL
   receivedAt: number
-  /** When the reply was complete or the connection closed. */
-  endedAt?: number
+  /** Until the reply is complete or the connection closes. */
+  isOpen: boolean
 }
 
 const CLAUSE = /(cat|all):("[^"]+"|[^\s"()*?]+)/g
@@ -43,7 +43,7 @@ function answerQuery(papers: ListedPaper[], parameters: URLSearchParams) {
 
 export type ArxivStandIn = Awaited<ReturnType<typeof startArxivStandIn>>
 
-/** Answers `/api/query` and `/pdf/ID` for `papers`, which all have the same PDF. Like arXiv's API, it sends no CORS header. */
+/** Answers `/api/query` and `/pdf/ID`, with one PDF for all papers. Like arXiv's API, it sends no CORS header. */
 export async function startArxivStandIn(papers: ListedPaper[], pdf: Buffer) {
   const requests: ReceivedRequest[] = []
   /** Replies for the next requests, in place of the usual ones. */
@@ -56,9 +56,13 @@ export async function startArxivStandIn(papers: ListedPaper[], pdf: Buffer) {
   }
 
   const server = createServer((request, response) => {
-    const received: ReceivedRequest = { url: new URL(request.url!, url), receivedAt: Date.now() }
+    const received: ReceivedRequest = {
+      url: new URL(request.url!, url),
+      receivedAt: Date.now(),
+      isOpen: true,
+    }
     requests.push(received)
-    response.once('close', () => (received.endedAt = Date.now()))
+    response.once('close', () => (received.isOpen = false))
     replyTo(received.url)(response)
   })
   await once(server.listen(0, '127.0.0.1'), 'listening')

@@ -7,7 +7,14 @@ interface Props extends PaperDownload {
 
 export function DownloadButton({ document, download, downloadOrOpen, look }: Props) {
   if (download?.state === 'failed') {
-    return <Button label="Retry" icon="refresh" look={look} onPress={() => downloadOrOpen(download.paper)} />
+    return (
+      <Button
+        label="Retry"
+        icon="refresh"
+        look={look}
+        onPress={() => downloadOrOpen(download.tried.version)}
+      />
+    )
   }
   return (
     <Button

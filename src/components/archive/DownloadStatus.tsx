@@ -27,16 +27,14 @@ export function DownloadStatus({ download, downloadOrOpen, cancel }: PaperDownlo
   if (!download) return null
 
   if (download.state === 'failed') {
-    const { paper, failure } = download
-    const earlier = previousVersion(paper)
+    const { tried, failure } = download
+    const earlier = previousVersion(tried)
     return (
       <Banner tone="error" message={failure.message} detail={failure.detail}>
         {failure.kind === 'noPdf' && (
           <>
-            {earlier && (
-              <Button label={`Download ${earlier.version}`} onPress={() => downloadOrOpen(earlier)} />
-            )}
-            <Button label="View on arXiv" onPress={() => openURL(abstractPageUrl(paper)).catch(showError)} />
+            {earlier && <Button label={`Download ${earlier}`} onPress={() => downloadOrOpen(earlier)} />}
+            <Button label="View on arXiv" onPress={() => openURL(abstractPageUrl(tried)).catch(showError)} />
           </>
         )}
       </Banner>

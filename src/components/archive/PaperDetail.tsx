@@ -9,6 +9,9 @@ import { DownloadButton } from './DownloadButton'
 import { DownloadStatus } from './DownloadStatus'
 import { useDownload } from './useDownload'
 
+/** A collaboration lists thousands of authors, which would bury the abstract. They go last. */
+const LONGEST_BYLINE = 20
+
 function Section({ title, text }: { title: string; text: string }) {
   return (
     <View style={styles.section}>
@@ -25,6 +28,8 @@ function Section({ title, text }: { title: string; text: string }) {
 export function PaperDetail({ entry }: { entry: ArchiveEntry }) {
   const download = useDownload(entry, { fillsScreen: true })
   const savedVersion = download.document?.version
+  const authors = entry.authors.join(', ')
+  const fitsByline = entry.authors.length <= LONGEST_BYLINE
   const facts = [
     entry.archiveId,
     entry.version && `Version ${entry.version.slice(1)}`,
@@ -36,6 +41,7 @@ export function PaperDetail({ entry }: { entry: ArchiveEntry }) {
         <Text variant="display" role="heading" selectable>
           {entry.title}
         </Text>
+        {fitsByline && <Text selectable>{authors}</Text>}
         <Text color="muted" selectable>
           {facts.filter(Boolean).join(' · ')}
         </Text>
@@ -53,8 +59,7 @@ export function PaperDetail({ entry }: { entry: ArchiveEntry }) {
       </View>
       <Section title="Abstract" text={entry.abstract} />
       <Section title="Categories" text={entry.categories.map(describeCategory).join('\n')} />
-      {/* Last, because a collaboration lists thousands. */}
-      <Section title="Authors" text={entry.authors.join(', ')} />
+      {!fitsByline && <Section title="Authors" text={authors} />}
     </View>
   )
 }

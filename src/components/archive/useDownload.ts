@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useRef } from 'react'
 import { useStore } from 'zustand'
+import { concerns } from '@/lib/archive/downloads'
 import type { Identifier } from '@/lib/archive/identifier'
 import { awaitPaper, downloadOrOpen, downloads, findInLibrary } from '@/services/archive'
 import { library } from '@/services/library'
@@ -23,10 +24,10 @@ export function useDownload(paper: Identifier, { fillsScreen = false } = {}) {
   const download = useStore(downloads.state, ({ byArchiveId }) => byArchiveId.get(archiveId))
   return {
     document,
-    download: document ? undefined : download,
-    downloadOrOpen(wanted = paper) {
+    download: download && !document && concerns(download, paper) ? download : undefined,
+    downloadOrOpen(version = paper.version) {
       awaitPaper(archiveId, () => isInView.current)
-      void downloadOrOpen(wanted)
+      void downloadOrOpen(paper, version)
     },
     cancel: () => downloads.cancel(archiveId),
   }

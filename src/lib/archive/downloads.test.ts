@@ -50,7 +50,7 @@ test('a slow download goes on while bytes arrive, and a second tap starts no oth
 test('a stalled download fails, and is listed with the version to retry', async () => {
   const { downloads, listed } = setUp([1000, 31_000])
   await expect(settled(downloads.start(PAPER))).rejects.toMatchObject({ kind: 'busy' })
-  expect(listed()).toMatchObject({ state: 'failed', paper: { version: 'v1' } })
+  expect(listed()).toMatchObject({ state: 'failed', tried: { version: 'v1' } })
 })
 
 test('a download of unknown length stops as it passes the limit', async () => {

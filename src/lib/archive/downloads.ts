@@ -16,7 +16,12 @@ import type { RequestQueue } from './requestQueue'
 export type Download =
   | { state: 'queued' | 'importing' }
   | ({ state: 'downloading' } & Progress)
-  | { state: 'failed'; paper: Identifier; failure: Failure }
+  /** `tried` is `chosen` in the version that it turned out to have, or in one that was asked for instead. */
+  | { state: 'failed'; chosen: Identifier; tried: Identifier; failure: Failure }
+
+/** A failure does not concern the paper's other versions: a corrected typo must not retry the typo. */
+export const concerns = (download: Download, { version }: Identifier) =>
+  download.state !== 'failed' || [download.chosen.version, download.tried.version].includes(version)
 
 interface DownloadParts {
   client: ArchiveClient
@@ -80,8 +85,8 @@ export function createDownloads(parts: DownloadParts) {
      * Resolves with the document to open, which may be another version that the library already has. Null when
      * the reader cancelled or the paper is already on its way. A failure rejects, and stays listed for a retry.
      */
-    async start(asked: Identifier): Promise<LibraryDocument | null> {
-      const { archiveId } = asked
+    async start(chosen: Identifier, version = chosen.version): Promise<LibraryDocument | null> {
+      const { archiveId } = chosen
       const existing = findInLibrary(archiveId)
       if (existing || running.has(archiveId)) return existing ?? null
 
@@ -90,14 +95,17 @@ export function createDownloads(parts: DownloadParts) {
       publish(archiveId, { state: 'queued' })
       let entry: ArchiveEntry | undefined
       try {
-        entry = await lookUp(asked, stop.signal)
+        entry = await lookUp({ archiveId, version }, stop.signal)
         const document = await addToLibrary(await fetchPdf(entry, stop), entry)
         publish(archiveId, null)
         return document
       } catch (error) {
         const wasCancelled = stop.signal.aborted && !(error instanceof ArchiveError)
-        const paper = { archiveId, version: (entry ?? asked).version }
-        publish(archiveId, wasCancelled ? null : { state: 'failed', paper, failure: failureOf(error) })
+        const tried = { archiveId, version: entry?.version ?? version }
+        publish(
+          archiveId,
+          wasCancelled ? null : { state: 'failed', chosen, tried, failure: failureOf(error) },
+        )
         if (wasCancelled) return null
         throw error
       } finally {

@@ -117,8 +117,8 @@ test('a mistyped identifier is told from ordinary words', () => {
 })
 
 test('only a version past the first has a previous one', () => {
-  const before = (version: string | null) => previousVersion({ archiveId: '2101.00001', version })?.version
-  expect(['v10', 'v2', 'v1', null].map(before)).toEqual(['v9', 'v1', undefined, undefined])
+  const before = (version: string | null) => previousVersion({ archiveId: '2101.00001', version })
+  expect(['v10', 'v2', 'v1', null].map(before)).toEqual(['v9', 'v1', null, null])
 })
 
 describe('archiveRouteFor', () => {

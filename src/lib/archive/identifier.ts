@@ -65,7 +65,7 @@ export const resemblesIdentifier = (text: string) =>
 
 export const formatIdentifier = ({ archiveId, version }: Identifier) => archiveId + (version ?? '')
 
-export function previousVersion({ archiveId, version }: Identifier): Identifier | null {
+export function previousVersion({ version }: Identifier) {
   const number = Number(version?.slice(1))
-  return number > 1 ? { archiveId, version: `v${number - 1}` } : null
+  return number > 1 ? `v${number - 1}` : null
 }
