@@ -20,7 +20,7 @@ export const shippedPackages = () =>
 
 const licenseFiles = (folder: string) =>
   readdirSync(join(ROOT, folder), { withFileTypes: true })
-    .filter((entry) => entry.isFile() && /^(licen[cs]e|copying|notice)/i.test(entry.name))
+    .filter((entry) => entry.isFile() && /^(licen[cs]e|copying|copyright|notice)/i.test(entry.name))
     .map(({ name }) => `${folder}/${name}`)
 
 /** The project's licence and notices, then each distinct third-party text under the files that hold it. */

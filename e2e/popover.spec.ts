@@ -1,0 +1,121 @@
+import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib'
+import type { Page } from '@playwright/test'
+import { createProse } from './papers/prose'
+import { PAGE } from './papers/typesetter'
+import { GERMAN } from './standIns/provider'
+import { expectAccessible } from './support/accessibility'
+import { button, importPaper, tapPoint } from './support/actions'
+import { expect, setUpAi, test } from './support/providerFixture'
+import { expectTranslation, popover, startTranslating, tapParagraph, translated } from './support/translating'
+
+const LONG_ANSWER = `${GERMAN} `.repeat(20) + 'Ende.'
+
+/** One page with one paragraph from margin to margin, starting `top` points down. */
+async function fullWidthPaper(characters: number, top: number) {
+  const pdf = await PDFDocument.create()
+  const font = await pdf.embedFont(StandardFonts.TimesRoman)
+  const setting = { font, size: 11, lineHeight: 13, x: 60, y: PAGE.height - top, maxWidth: PAGE.width - 120 }
+  pdf.addPage([PAGE.width, PAGE.height]).drawText(createProse(1)(characters), setting)
+  return { fileName: 'wide.pdf', bytes: Buffer.from(await pdf.save()) }
+}
+
+async function expectOnScreenAndClear(page: Page) {
+  await expect(async () => {
+    const view = (await page.locator('iframe').boundingBox())!
+    const card = (await popover(page).boundingBox())!
+    await expect(popover(page)).toBeInViewport({ ratio: 0.99, timeout: 1 })
+    expect(card.y).toBeGreaterThanOrEqual(view.y)
+
+    const marks = await page.frameLocator('iframe').locator('.mark').all()
+    expect(marks.length).toBeGreaterThan(0)
+    for (const mark of marks) {
+      const { x, y, width, height } = (await mark.boundingBox())!
+      const gaps = [
+        x - card.x - card.width,
+        card.x - x - width,
+        y - card.y - card.height,
+        card.y - y - height,
+      ]
+      expect(Math.max(...gaps)).toBeGreaterThanOrEqual(0)
+    }
+  }).toPass({ timeout: 30_000 })
+}
+
+async function scrollPages(page: Page, by: number) {
+  await page
+    .frameLocator('iframe')
+    .getByRole('document', { name: 'Pages' })
+    .evaluate((pages, top) => pages.scrollBy({ top }), by)
+}
+
+async function dragHeaderDown(page: Page, by: number) {
+  const { x, y, width } = (await popover(page).boundingBox())!
+  await page.mouse.move(x + width / 2, y + 20)
+  await page.mouse.down()
+  await page.mouse.move(x + width / 2, y + 20 + by, { steps: 8 })
+  await page.mouse.up()
+}
+
+test.beforeEach(async ({ app, standIn }) => {
+  standIn.always({ text: LONG_ANSWER })
+  await setUpAi(app.page)
+})
+
+test('a long answer scrolls inside the popover, clear of a paragraph in two columns', async ({
+  app: { page },
+}) => {
+  const { paragraphs } = await startTranslating(page)
+  const split = paragraphs.find(({ taps }) => taps.length > 1)!
+  for (const point of split.taps) {
+    await tapPoint(page, point)
+    await expectTranslation(page, LONG_ANSWER)
+    await expectOnScreenAndClear(page)
+    await expect(translated(page)).not.toBeInViewport({ ratio: 1 })
+    await page.keyboard.press('Escape')
+  }
+})
+
+test('it keeps clear of a full-width paragraph as the page scrolls, and stays once that has gone', async ({
+  app: { page },
+}) => {
+  await importPaper(page, await fullWidthPaper(500, 310))
+  await button(page, 'Translate').click()
+  await tapPoint(page, { page: 1, x: 300, y: 320 })
+  await expectTranslation(page, LONG_ANSWER)
+  for (let step = 0; step < 4; step++) {
+    await expectOnScreenAndClear(page)
+    await scrollPages(page, 140)
+  }
+  await scrollPages(page, 2_000)
+  await expect(popover(page)).toBeInViewport({ ratio: 0.99 })
+})
+
+test('where a paragraph leaves no room, the page scrolls to make some', async ({ app: { page } }) => {
+  await importPaper(page, await fullWidthPaper(1_500, 115))
+  await button(page, 'Translate').click()
+  await tapPoint(page, { page: 1, x: 300, y: 200 })
+  await expectTranslation(page, LONG_ANSWER)
+  await expectOnScreenAndClear(page)
+})
+
+test.describe('on a phone', () => {
+  test.use({ viewport: { width: 390, height: 844 } })
+
+  test('it is a bottom sheet that scrolls the last paragraph clear, and a drag closes it', async ({
+    app: { page },
+  }) => {
+    const { paragraphs } = await startTranslating(page)
+    await tapParagraph(
+      page,
+      paragraphs.findLast(({ taps }) => taps.length === 1 && taps[0]!.y > 400)!,
+    )
+    await expectTranslation(page, LONG_ANSWER)
+    expect(await popover(page).boundingBox()).toMatchObject({ x: 0, width: 390 })
+    await expectOnScreenAndClear(page)
+    await expectAccessible(page)
+
+    await dragHeaderDown(page, 160)
+    await expect(popover(page)).toBeHidden()
+    await expect(page.frameLocator('iframe').locator('.mark')).toHaveCount(0)
+  })
+})
