@@ -18,6 +18,7 @@ jest.mock('expo-router', () => ({ router: {} }))
 jest.mock('react-native-get-random-values', () => ({}))
 jest.mock('@/services/aiSetup', () => ({ ensureAiReady: jest.fn() }))
 jest.mock('@/services/reader', () => ({ reader: { showSource: jest.fn() } }))
+jest.mock('@/services/translation', () => ({ pointing: { dismiss: jest.fn() } }))
 jest.mock('@/services/viewer', () => ({ pdfEngine: { extractText: jest.fn() } }))
 
 const PATIENCE = { timeout: 30_000 }

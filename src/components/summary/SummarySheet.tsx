@@ -7,6 +7,7 @@ import type { PageRect } from '@/lib/pdf/geometry'
 import { viewOf } from '@/lib/summary/view'
 import { reader } from '@/services/reader'
 import { summaries } from '@/services/summaries'
+import { pointing } from '@/services/translation'
 import { space } from '@/theme/metrics'
 import { Panel } from '../ui/Panel'
 import { Spinner } from '../ui/Spinner'
@@ -32,6 +33,7 @@ export function SummarySheet({ document, visible, onClose }: Props) {
   function showSource(rects: PageRect[]) {
     // On a narrow screen the sheet covers the page.
     if (!wide) onClose()
+    pointing.dismiss()
     reader.showSource(rects)
   }
 
