@@ -97,3 +97,12 @@ for (const viewport of [
     await expectAccessible(page)
   })
 }
+
+test('a change of theme reaches the whole screen', async ({ app: { page } }) => {
+  await addPapers(page, 'One Paper')
+  await page.setViewportSize({ width: 390, height: 844 })
+  await page.emulateMedia({ colorScheme: 'dark' })
+  for (const words of ['Library', 'One Paper', 'Bookmarked']) {
+    await expect(page.getByText(words, { exact: true })).toHaveCSS('color', 'rgb(249, 250, 251)')
+  }
+})
