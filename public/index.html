@@ -10,7 +10,7 @@
       :root {
         --background: #fdfdfb;
         --text: #111827;
-        --accentStrong: #a85a3a;
+        --accentStrong: #9c5233;
       }
       @media (prefers-color-scheme: dark) {
         :root {

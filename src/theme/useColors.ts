@@ -7,7 +7,9 @@ function subscribe(onChange: () => void) {
   return () => subscription.remove()
 }
 
-const currentPalette = () => palettes[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light']
+const currentScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light')
 
 // The web's useColorScheme subscribes anew on every render, and so misses a change that its parent heard first.
-export const useColors = () => useSyncExternalStore(subscribe, currentPalette)
+export const useScheme = () => useSyncExternalStore(subscribe, currentScheme)
+
+export const useColors = () => palettes[useScheme()]

@@ -1,15 +1,15 @@
 import { useEffect } from 'react'
-import { StyleSheet, useColorScheme, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { setViewerTheme, viewerLink } from '@/services/viewer'
-import { useColors } from '@/theme/useColors'
+import { useColors, useScheme } from '@/theme/useColors'
 import { ViewerFrame } from './ViewerFrame'
 
 /** Holds the pdf.js page behind `pdfEngine` and `textSurface`. It fills its parent, and must stay mounted. */
 export function ViewerHost() {
   const { generation, stopped } = useStore(viewerLink.state)
   const { desk, accent } = useColors()
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const scheme = useScheme()
   useEffect(() => setViewerTheme({ scheme, desk, accent }), [scheme, desk, accent])
 
   return (
