@@ -112,7 +112,7 @@ for (const [screen, viewport] of Object.entries({ tablet: { width: 1180, height:
 
       const link = button(page, 'p. 6, show the paragraph')
       await link.click()
-      const mark = drawnPage(page, 6).locator('.mark')
+      const mark = page.frameLocator('iframe').locator('.mark')
       await expect(mark).toBeInViewport({ ratio: 0.99 })
       await expect(page.getByRole('dialog')).toBeHidden()
       await expect(pageField(page)).toHaveValue(/[5-7]/)
