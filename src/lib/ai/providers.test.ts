@@ -126,11 +126,23 @@ describe('keys', () => {
     expect(app.activeModel()?.provider).toBe('vendorA')
   })
 
+  test('the active provider has moved on by the time its key goes', async () => {
+    const app = await launch()
+    await app.saveKey('vendorA', 'first-key')
+    await app.saveKey('vendorB', 'second-key')
+    app.secrets.remove = () => Promise.reject(new Error('The app was closed'))
+    await expect(app.removeKey('vendorA')).rejects.toThrow()
+    expect((await launch(app)).active()).toBe('vendorB')
+  })
+
   test('hasKey follows the key store even when records cannot be written', async () => {
     const app = await launch()
     app.values.set = () => Promise.reject(new Error('disk is full'))
     await expect(app.saveKey('vendorA', 'some-key')).rejects.toThrow('disk is full')
     expect(app.account('vendorA').hasKey).toBe(true)
+    await expect(app.activate('vendorA')).rejects.toThrow('disk is full')
+    await expect(app.removeKey('vendorA')).rejects.toThrow('disk is full')
+    expect([app.account('vendorA').hasKey, app.keyStore.size]).toEqual([false, 0])
   })
 })
 

@@ -67,7 +67,8 @@ export function createProviders({ records, secrets, locks, preferences, transpor
     state.setState(({ accounts }) => ({ accounts: { ...accounts, [account.provider]: account } }))
   const inTurn = <T>(provider: ProviderId, work: () => Promise<T>) => locks.hold(`provider/${provider}`, work)
   const activate = (provider: ProviderId | null) => preferences.change({ activeProvider: provider })
-  const firstWithKey = () => PROVIDERS.find((provider) => accountOf(provider).hasKey) ?? null
+  const firstWithKey = ({ except }: { except?: ProviderId } = {}) =>
+    PROVIDERS.find((provider) => provider !== except && accountOf(provider).hasKey) ?? null
 
   async function readAccount(provider: ProviderId, change: Partial<ProviderConfig> = {}) {
     const stored = (await configs.get(provider)) ?? blank(provider)
@@ -178,13 +179,17 @@ export function createProviders({ records, secrets, locks, preferences, transpor
     /** Resolves with the way to put the key back: providers show a key only once, so a slip must not cost it. */
     async removeKey(provider: ProviderId) {
       const wasActive = state.getState().active === provider
+      // First, so that closing the app half way never leaves a removed key's provider active.
+      // A failure to store that is reported last, because full storage must not keep a key from going.
+      const handedOver = wasActive && activate(firstWithKey({ except: provider }))
+      await Promise.allSettled([handedOver])
       const entry = await inTurn(provider, async () => {
         const removed = await readable(provider)
         await keys.remove(provider)
         await settle(provider, { hasKey: false, keyLost: false })
         return removed
       })
-      if (wasActive) await activate(firstWithKey())
+      await handedOver
       if (!entry) return undefined
       return async () => {
         await inTurn(provider, () => keep(provider, entry))
