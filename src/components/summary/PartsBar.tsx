@@ -52,5 +52,5 @@ export function PartsBar({ parts }: { parts: PartState[] }) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', margin: -1 },
   cell: { padding: 1 },
-  part: { height: 6, borderWidth: 1, borderRadius: radius.pill },
+  part: { height: 10, borderWidth: 1, borderRadius: radius.pill },
 })

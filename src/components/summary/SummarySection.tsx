@@ -6,6 +6,7 @@ import { radius, space } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
 import { Button } from '../ui/Button'
 import { Text } from '../ui/Text'
+import { writtenIn } from '../ui/writtenIn'
 
 interface Shared {
   language: Language
@@ -14,14 +15,7 @@ interface Shared {
 
 function ModelText({ language, children }: { language: Language; children: string }) {
   return (
-    <Text
-      variant="reading"
-      selectable
-      style={{
-        writingDirection: language.direction,
-        textAlign: language.direction === 'rtl' ? 'right' : 'left',
-      }}
-    >
+    <Text variant="reading" selectable {...writtenIn(language)}>
       {children}
     </Text>
   )
