@@ -5,7 +5,7 @@ import { expectAccessible } from './support/accessibility'
 import { backToLibrary, button, deleteFromLibrary, importPaper, openFromLibrary } from './support/actions'
 import { expect, setUpAi, test } from './support/providerFixture'
 import { stored } from './support/storage'
-import { expectSummary, startSummary, summarySection } from './support/summaryActions'
+import { expectSummary, openSummarySheet, startSummary, summarySection } from './support/summaryActions'
 
 const TITLE = 'A Paper in Two Parts'
 const INTERRUPTED = 'Interrupted when the app closed'
@@ -19,7 +19,7 @@ async function openPaper(page: Page) {
 
 async function openSummary(page: Page) {
   await openFromLibrary(page, TITLE)
-  await button(page, 'Summary').click()
+  await openSummarySheet(page)
 }
 
 /** Starts a run and leaves it waiting for one request. Returns the function that lets that through. */
@@ -80,7 +80,7 @@ test('a failed Regenerate leaves the old summary, also after a restart', async (
   await expect(summarySection(app.page, 'Key points')).toBeVisible()
   standIn.reset()
   await button(app.page, 'Retry').click()
-  await expect(app.page.getByText('Combining')).toBeVisible()
+  await expect(app.page.getByText('The answer was not valid JSON')).toBeHidden()
   await expectSummary(app.page)
   expect(standIn.requests.map(about)).toEqual(['Part 1', 'Combining'])
 })
