@@ -1,7 +1,6 @@
 import { useState } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { describeError } from '@/lib/errors'
-import type { Language } from '@/lib/languages'
 import { TextTooLongError } from '@/lib/translation/translateText'
 import type { Translation } from '@/lib/translation/translator'
 import { space } from '@/theme/metrics'
@@ -12,17 +11,9 @@ import { Icon } from '../ui/Icon'
 import { Spinner } from '../ui/Spinner'
 import { Text } from '../ui/Text'
 import { Touchable } from '../ui/Touchable'
+import { writtenIn } from '../ui/writtenIn'
 
 const CHARACTER_WIDTH_EM = 0.52
-
-/** The tag chooses the screen reader's voice, and among the shapes that Chinese and Japanese give a character. */
-const writtenIn = ({ tag, direction }: Language) =>
-  Platform.OS === 'web'
-    ? { lang: tag, dir: direction }
-    : {
-        accessibilityLanguage: tag,
-        style: { direction, writingDirection: direction, textAlign: 'left' as const },
-      }
 
 function Source({ text }: { text: string }) {
   const [isOpen, setIsOpen] = useState(false)
