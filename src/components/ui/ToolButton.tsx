@@ -1,4 +1,4 @@
-import { Platform, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { radius, space } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
 import { Icon, type IconName } from './Icon'
@@ -24,7 +24,7 @@ export function ToolButton({ label, icon, on, words, onPress }: Props) {
   return (
     <Touchable
       aria-label={label}
-      {...{ [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: on }}
+      on={on}
       onPress={onPress}
       style={[styles.button, styles[words], on && { backgroundColor: colors.accentTint }]}
     >

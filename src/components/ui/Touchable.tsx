@@ -1,15 +1,28 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
 import { TOUCH_TARGET } from '@/theme/metrics'
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>
+  /** Makes it a toggle. */
+  on?: boolean
 }
 
+// Devices have no "pressed" state for screen readers.
+const TOGGLE_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected'
+
 /** The base of everything that can be pressed: large enough for a thumb, and it shows the press. */
-export function Touchable({ style, disabled, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, on, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      {...{ [TOGGLE_STATE]: on }}
       {...props}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}

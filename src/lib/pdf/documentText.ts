@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { pageRectSchema } from './geometry'
 
-export const paragraphSchema = z.object({
+const paragraphSchema = z.object({
   text: z.string(),
   /** One rectangle for each part (a column, a page), in reading order. */
   rects: z.array(pageRectSchema).min(1),

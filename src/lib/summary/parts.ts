@@ -1,7 +1,7 @@
 import { splitAtSentences } from '../sentences'
 
-export const ONE_REQUEST_LIMIT = 60_000
-export const PART_LIMIT = 40_000
+const ONE_REQUEST_LIMIT = 60_000
+const PART_LIMIT = 40_000
 /** A paragraph too long for any part is cut this finely, so that the parts around it still come out even. */
 const PIECE_LIMIT = 2_000
 
